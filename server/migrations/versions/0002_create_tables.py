@@ -1,0 +1,151 @@
+"""Create tables."""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "account",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=True),
+        sa.Column(
+            "role",
+            sa.Enum("member", "moderator", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_account")),
+        sa.UniqueConstraint("email", name=op.f("uq_account_email")),
+    )
+    op.create_table(
+        "criterion",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("bit_index", sa.SmallInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_criterion")),
+        sa.UniqueConstraint("bit_index", name=op.f("uq_criterion_bit_index")),
+    )
+    op.create_table(
+        "place",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "lodging",
+                "food_drink",
+                "outing",
+                "transport",
+                "shop",
+                "service",
+                name="category",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subcategory", sa.Text(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("city", sa.Text(), nullable=True),
+        sa.Column("postal_code", sa.Text(), nullable=True),
+        sa.Column("opening_hours", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "listed", "unlisted", "closed", name="placestatus", native_enum=False, length=32
+            ),
+            server_default="listed",
+            nullable=False,
+        ),
+        sa.Column("certified", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("certified_at", sa.Date(), nullable=True),
+        sa.Column("version", sa.Integer(), server_default="1", nullable=False),
+        sa.Column("near_city", sa.Text(), nullable=True),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("yes_mask", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column("no_mask", sa.BigInteger(), server_default="0", nullable=False),
+        sa.CheckConstraint(
+            "certified = (certified_at IS NOT NULL)", name=op.f("ck_place_certification_date")
+        ),
+        sa.CheckConstraint(
+            "lat BETWEEN -90 AND 90 AND lon BETWEEN -180 AND 180", name=op.f("ck_place_position")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_place")),
+    )
+    with op.batch_alter_table("place", schema=None) as batch_op:
+        batch_op.create_index(
+            "ix_place_search",
+            ["certified", "lat", "lon"],
+            unique=False,
+            postgresql_include=["id", "yes_mask", "category", "search_text"],
+            postgresql_where=sa.text("status = 'listed'"),
+        )
+        batch_op.create_index(
+            "ix_place_search_text",
+            ["search_text"],
+            unique=False,
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+        )
+
+    op.create_table(
+        "place_criterion",
+        sa.Column("place_id", sa.BigInteger(), nullable=False),
+        sa.Column("criterion_id", sa.Text(), nullable=False),
+        sa.Column(
+            "value",
+            sa.Enum("yes", "no", "unknown", name="criterionvalue", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "openstreetmap",
+                "acceslibre",
+                "spreadsheet",
+                "multiple",
+                "moderator",
+                "member",
+                name="factsource",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("checked_at", sa.Date(), nullable=True),
+        sa.Column("recorded_at", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["criterion_id"], ["criterion.id"], name=op.f("fk_place_criterion_criterion_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["place.id"], name=op.f("fk_place_criterion_place_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("place_id", "criterion_id", name=op.f("pk_place_criterion")),
+    )
+
+
+def downgrade() -> None:
+    op.drop_table("place_criterion")
+    with op.batch_alter_table("place", schema=None) as batch_op:
+        batch_op.drop_index(
+            "ix_place_search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+        )
+        batch_op.drop_index(
+            "ix_place_search",
+            postgresql_include=["id", "yes_mask", "category", "search_text"],
+            postgresql_where=sa.text("status = 'listed'"),
+        )
+
+    op.drop_table("place")
+    op.drop_table("criterion")
+    op.drop_table("account")
