@@ -23,6 +23,19 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_account_email")),
     )
     op.create_table(
+        "article",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_article")),
+    )
+    with op.batch_alter_table("article", schema=None) as batch_op:
+        batch_op.create_index("ix_article_published_at", ["published_at", "id"], unique=False)
+
+    op.create_table(
         "criterion",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("bit_index", sa.SmallInteger(), nullable=False),
@@ -96,6 +109,91 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "event",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("proposer_id", sa.BigInteger(), nullable=True),
+        sa.Column("submission_key", sa.Text(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "lodging",
+                "food_drink",
+                "outing",
+                "transport",
+                "shop",
+                "service",
+                name="category",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("accessibility_notes", sa.Text(), nullable=False),
+        sa.Column("is_yearly", sa.Boolean(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("place_id", sa.BigInteger(), nullable=True),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("city_id", sa.BigInteger(), nullable=True),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "approved", "rejected", name="eventstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("decided_by_id", sa.BigInteger(), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'rejected') = (reject_reason IS NOT NULL)", name=op.f("ck_event_reason")
+        ),
+        sa.CheckConstraint("end_at >= start_at", name=op.f("ck_event_date_order")),
+        sa.ForeignKeyConstraint(
+            ["decided_by_id"],
+            ["account.id"],
+            name=op.f("fk_event_decided_by_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["place.id"], name=op.f("fk_event_place_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["proposer_id"], ["account.id"], name=op.f("fk_event_proposer_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_event")),
+        sa.UniqueConstraint(
+            "proposer_id", "submission_key", name=op.f("uq_event_proposer_id_submission_key")
+        ),
+    )
+    with op.batch_alter_table("event", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_event_decided_by_id"), ["decided_by_id"], unique=False)
+        batch_op.create_index(batch_op.f("ix_event_place_id"), ["place_id"], unique=False)
+        batch_op.create_index(
+            "ix_event_position",
+            ["lat", "lon", "end_at"],
+            unique=False,
+            postgresql_where=sa.text("status = 'approved'"),
+        )
+        batch_op.create_index(
+            "ix_event_queue", ["id"], unique=False, postgresql_where=sa.text("status = 'pending'")
+        )
+        batch_op.create_index(
+            "ix_event_upcoming",
+            ["end_at", "lat", "lon"],
+            unique=False,
+            postgresql_where=sa.text("status = 'approved'"),
+        )
+
+    op.create_table(
         "place_criterion",
         sa.Column("place_id", sa.BigInteger(), nullable=False),
         sa.Column("criterion_id", sa.Text(), nullable=False),
@@ -134,6 +232,14 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("place_criterion")
+    with op.batch_alter_table("event", schema=None) as batch_op:
+        batch_op.drop_index("ix_event_upcoming", postgresql_where=sa.text("status = 'approved'"))
+        batch_op.drop_index("ix_event_queue", postgresql_where=sa.text("status = 'pending'"))
+        batch_op.drop_index("ix_event_position", postgresql_where=sa.text("status = 'approved'"))
+        batch_op.drop_index(batch_op.f("ix_event_place_id"))
+        batch_op.drop_index(batch_op.f("ix_event_decided_by_id"))
+
+    op.drop_table("event")
     with op.batch_alter_table("place", schema=None) as batch_op:
         batch_op.drop_index(
             "ix_place_search_text",
@@ -148,4 +254,8 @@ def downgrade() -> None:
 
     op.drop_table("place")
     op.drop_table("criterion")
+    with op.batch_alter_table("article", schema=None) as batch_op:
+        batch_op.drop_index("ix_article_published_at")
+
+    op.drop_table("article")
     op.drop_table("account")

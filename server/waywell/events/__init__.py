@@ -1,0 +1,1 @@
+"""Events that members propose and moderators approve."""

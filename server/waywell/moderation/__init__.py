@@ -1,0 +1,1 @@
+"""The moderation queues and their shared decision mechanism."""
