@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0002"
 down_revision = "0001"
@@ -194,6 +195,70 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "place_change",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("place_id", sa.BigInteger(), nullable=False),
+        sa.Column("author_id", sa.BigInteger(), nullable=True),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "openstreetmap",
+                "acceslibre",
+                "spreadsheet",
+                "multiple",
+                "moderator",
+                "member",
+                name="factsource",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "creation",
+                "detail",
+                "criterion",
+                "status",
+                "certification",
+                "photo",
+                "tour",
+                name="changekind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=True),
+        sa.Column("old_value", sa.Text(), nullable=True),
+        sa.Column("new_value", sa.Text(), nullable=True),
+        sa.Column("old_note", sa.Text(), nullable=True),
+        sa.Column("new_note", sa.Text(), nullable=True),
+        sa.Column(
+            "changed_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_id"],
+            ["account.id"],
+            name=op.f("fk_place_change_author_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["place.id"], name=op.f("fk_place_change_place_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_place_change")),
+    )
+    with op.batch_alter_table("place_change", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_place_change_author_id"), ["author_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_place_change_place_id_id"), ["place_id", "id"], unique=False
+        )
+
+    op.create_table(
         "place_criterion",
         sa.Column("place_id", sa.BigInteger(), nullable=False),
         sa.Column("criterion_id", sa.Text(), nullable=False),
@@ -228,10 +293,29 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("place_id", "criterion_id", name=op.f("pk_place_criterion")),
     )
+    op.create_table(
+        "place_moderation",
+        sa.Column("place_id", sa.BigInteger(), nullable=False),
+        sa.Column("field_names", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_moderator_created", sa.Boolean(), server_default="false", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["place_id"],
+            ["place.id"],
+            name=op.f("fk_place_moderation_place_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("place_id", name=op.f("pk_place_moderation")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("place_moderation")
     op.drop_table("place_criterion")
+    with op.batch_alter_table("place_change", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_place_change_place_id_id"))
+        batch_op.drop_index(batch_op.f("ix_place_change_author_id"))
+
+    op.drop_table("place_change")
     with op.batch_alter_table("event", schema=None) as batch_op:
         batch_op.drop_index("ix_event_upcoming", postgresql_where=sa.text("status = 'approved'"))
         batch_op.drop_index("ix_event_queue", postgresql_where=sa.text("status = 'pending'"))
