@@ -110,6 +110,49 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "rate_limit_counter",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("hit_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counter")),
+    )
+    with op.batch_alter_table("rate_limit_counter", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_rate_limit_counter_expires_at"), ["expires_at"], unique=False
+        )
+
+    op.create_table(
+        "sign_in_code",
+        sa.Column("email_digest", sa.Text(), nullable=False),
+        sa.Column("code_digest", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email_digest", name=op.f("pk_sign_in_code")),
+    )
+    with op.batch_alter_table("sign_in_code", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_sign_in_code_expires_at"), ["expires_at"], unique=False
+        )
+
+    op.create_table(
+        "accessibility_profile",
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("criteria_ids", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("default_radius_km", sa.Integer(), nullable=False),
+        sa.Column("certified_only", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "default_radius_km IN (1, 5, 20, 50)", name=op.f("ck_accessibility_profile_radius")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["account.id"],
+            name=op.f("fk_accessibility_profile_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_accessibility_profile")),
+    )
+    op.create_table(
         "event",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("proposer_id", sa.BigInteger(), nullable=True),
@@ -306,9 +349,29 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("place_id", name=op.f("pk_place_moderation")),
     )
+    op.create_table(
+        "session_token",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["account.id"], name=op.f("fk_session_token_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_session_token")),
+    )
+    with op.batch_alter_table("session_token", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_session_token_expires_at"), ["expires_at"], unique=False
+        )
+        batch_op.create_index(batch_op.f("ix_session_token_user_id"), ["user_id"], unique=False)
 
 
 def downgrade() -> None:
+    with op.batch_alter_table("session_token", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_session_token_user_id"))
+        batch_op.drop_index(batch_op.f("ix_session_token_expires_at"))
+
+    op.drop_table("session_token")
     op.drop_table("place_moderation")
     op.drop_table("place_criterion")
     with op.batch_alter_table("place_change", schema=None) as batch_op:
@@ -324,6 +387,15 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_event_decided_by_id"))
 
     op.drop_table("event")
+    op.drop_table("accessibility_profile")
+    with op.batch_alter_table("sign_in_code", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_sign_in_code_expires_at"))
+
+    op.drop_table("sign_in_code")
+    with op.batch_alter_table("rate_limit_counter", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_rate_limit_counter_expires_at"))
+
+    op.drop_table("rate_limit_counter")
     with op.batch_alter_table("place", schema=None) as batch_op:
         batch_op.drop_index(
             "ix_place_search_text",
