@@ -44,6 +44,30 @@ def upgrade() -> None:
         sa.UniqueConstraint("bit_index", name=op.f("uq_criterion_bit_index")),
     )
     op.create_table(
+        "dataset",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "openstreetmap",
+                "acceslibre",
+                "spreadsheet",
+                "multiple",
+                "moderator",
+                "member",
+                name="factsource",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("record_count", sa.Integer(), nullable=False),
+        sa.Column("imported_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_dataset")),
+        sa.UniqueConstraint("name", name=op.f("uq_dataset_name")),
+    )
+    op.create_table(
         "place",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -151,6 +175,33 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_accessibility_profile")),
+    )
+    op.create_table(
+        "certified_difference",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("place_id", sa.BigInteger(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("imported_value", sa.Text(), nullable=True),
+        sa.Column("imported_note", sa.Text(), nullable=True),
+        sa.Column("dataset_id", sa.BigInteger(), nullable=False),
+        sa.Column("found_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_dismissed", sa.Boolean(), server_default="false", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["dataset_id"],
+            ["dataset.id"],
+            name=op.f("fk_certified_difference_dataset_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["place_id"],
+            ["place.id"],
+            name=op.f("fk_certified_difference_place_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_certified_difference")),
+        sa.UniqueConstraint(
+            "place_id", "subject", name=op.f("uq_certified_difference_place_id_subject")
+        ),
     )
     op.create_table(
         "event",
@@ -365,8 +416,74 @@ def upgrade() -> None:
         )
         batch_op.create_index(batch_op.f("ix_session_token_user_id"), ["user_id"], unique=False)
 
+    op.create_table(
+        "source_record",
+        sa.Column("namespace", sa.Text(collation="C"), nullable=False),
+        sa.Column("source_id", sa.Text(collation="C"), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "openstreetmap",
+                "acceslibre",
+                "spreadsheet",
+                "multiple",
+                "moderator",
+                "member",
+                name="factsource",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("dataset_ids", postgresql.ARRAY(sa.BigInteger()), nullable=False),
+        sa.Column("place_id", sa.BigInteger(), nullable=False),
+        sa.Column("is_amendment", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("recorded_at", sa.Date(), nullable=False),
+        sa.Column("normalized_name", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "lodging",
+                "food_drink",
+                "outing",
+                "transport",
+                "shop",
+                "service",
+                name="category",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("subcategory", sa.Text(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lon", sa.Double(), nullable=True),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("city", sa.Text(), nullable=True),
+        sa.Column("postal_code", sa.Text(), nullable=True),
+        sa.Column("opening_hours", sa.Text(), nullable=True),
+        sa.Column("statements", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["place_id"],
+            ["place.id"],
+            name=op.f("fk_source_record_place_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("namespace", "source_id", name=op.f("pk_source_record")),
+    )
+    with op.batch_alter_table("source_record", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_source_record_place_id"), ["place_id"], unique=False)
+
 
 def downgrade() -> None:
+    with op.batch_alter_table("source_record", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_source_record_place_id"))
+
+    op.drop_table("source_record")
     with op.batch_alter_table("session_token", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_session_token_user_id"))
         batch_op.drop_index(batch_op.f("ix_session_token_expires_at"))
@@ -387,6 +504,7 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_event_decided_by_id"))
 
     op.drop_table("event")
+    op.drop_table("certified_difference")
     op.drop_table("accessibility_profile")
     with op.batch_alter_table("sign_in_code", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_sign_in_code_expires_at"))
@@ -409,6 +527,7 @@ def downgrade() -> None:
         )
 
     op.drop_table("place")
+    op.drop_table("dataset")
     op.drop_table("criterion")
     with op.batch_alter_table("article", schema=None) as batch_op:
         batch_op.drop_index("ix_article_published_at")
