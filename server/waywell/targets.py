@@ -11,6 +11,10 @@ class TargetType(StrEnum):
     PLACE = "place"
     EVENT = "event"
 
+    @property
+    def column_name(self) -> str:
+        return f"{self.value}_id"
+
 
 @dataclass(frozen=True)
 class Target:
@@ -18,8 +22,8 @@ class Target:
     id: int
 
     @property
-    def column_name(self) -> str:
-        return f"{self.type}_id"
+    def column_values(self) -> dict[str, int]:
+        return {self.type.column_name: self.id}
 
 
 def build_target_constraint() -> CheckConstraint:

@@ -478,8 +478,165 @@ def upgrade() -> None:
     with op.batch_alter_table("source_record", schema=None) as batch_op:
         batch_op.create_index(batch_op.f("ix_source_record_place_id"), ["place_id"], unique=False)
 
+    op.create_table(
+        "rating_summary",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("rating_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("rating_avg", sa.Double(), nullable=True),
+        sa.Column("accessibility_rating_avg", sa.Double(), nullable=True),
+        sa.Column(
+            "rating_distribution",
+            sa.ARRAY(sa.Integer()),
+            server_default="{0,0,0,0,0}",
+            nullable=False,
+        ),
+        sa.Column(
+            "experienced_counts",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.Column("place_id", sa.BigInteger(), nullable=True),
+        sa.Column("event_id", sa.BigInteger(), nullable=True),
+        sa.CheckConstraint(
+            "num_nonnulls(place_id, event_id) = 1", name=op.f("ck_rating_summary_one_target")
+        ),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["event.id"], name=op.f("fk_rating_summary_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["place.id"], name=op.f("fk_rating_summary_place_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rating_summary")),
+        sa.UniqueConstraint("event_id", name=op.f("uq_rating_summary_event_id")),
+        sa.UniqueConstraint("place_id", name=op.f("uq_rating_summary_place_id")),
+    )
+    op.create_table(
+        "review",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=True),
+        sa.Column("rating", sa.Integer(), nullable=False),
+        sa.Column("access_rating", sa.Integer(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("criteria_experienced", sa.ARRAY(sa.Text()), server_default="{}", nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "published", "reported", "hidden", name="reviewstatus", native_enum=False, length=32
+            ),
+            server_default="published",
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), server_default="1", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("place_id", sa.BigInteger(), nullable=True),
+        sa.Column("event_id", sa.BigInteger(), nullable=True),
+        sa.Column("decided_by_id", sa.BigInteger(), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "num_nonnulls(place_id, event_id) = 1", name=op.f("ck_review_one_target")
+        ),
+        sa.CheckConstraint(
+            "rating BETWEEN 1 AND 5 AND access_rating BETWEEN 1 AND 5",
+            name=op.f("ck_review_ratings"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["decided_by_id"],
+            ["account.id"],
+            name=op.f("fk_review_decided_by_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["event.id"], name=op.f("fk_review_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["place.id"], name=op.f("fk_review_place_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["account.id"], name=op.f("fk_review_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_review")),
+        sa.UniqueConstraint("user_id", "event_id", name=op.f("uq_review_user_id_event_id")),
+        sa.UniqueConstraint("user_id", "place_id", name=op.f("uq_review_user_id_place_id")),
+    )
+    with op.batch_alter_table("review", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_review_decided_by_id"), ["decided_by_id"], unique=False
+        )
+        batch_op.create_index(batch_op.f("ix_review_event_id_id"), ["event_id", "id"], unique=False)
+        batch_op.create_index(batch_op.f("ix_review_place_id_id"), ["place_id", "id"], unique=False)
+        batch_op.create_index(
+            "ix_review_queue", ["id"], unique=False, postgresql_where=sa.text("status = 'reported'")
+        )
+
+    op.create_table(
+        "saved_item",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("saved_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("place_id", sa.BigInteger(), nullable=True),
+        sa.Column("event_id", sa.BigInteger(), nullable=True),
+        sa.CheckConstraint(
+            "num_nonnulls(place_id, event_id) = 1", name=op.f("ck_saved_item_one_target")
+        ),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["event.id"], name=op.f("fk_saved_item_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["place.id"], name=op.f("fk_saved_item_place_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["account.id"], name=op.f("fk_saved_item_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_item")),
+        sa.UniqueConstraint("event_id", "user_id", name=op.f("uq_saved_item_event_id_user_id")),
+        sa.UniqueConstraint("place_id", "user_id", name=op.f("uq_saved_item_place_id_user_id")),
+    )
+    with op.batch_alter_table("saved_item", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_saved_item_user_id_id"), ["user_id", "id"], unique=False
+        )
+
+    op.create_table(
+        "review_report",
+        sa.Column("review_id", sa.BigInteger(), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("review_version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["review_id"],
+            ["review.id"],
+            name=op.f("fk_review_report_review_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["account.id"], name=op.f("fk_review_report_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("review_id", "user_id", name=op.f("pk_review_report")),
+    )
+    with op.batch_alter_table("review_report", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_review_report_user_id"), ["user_id"], unique=False)
+
 
 def downgrade() -> None:
+    with op.batch_alter_table("review_report", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_review_report_user_id"))
+
+    op.drop_table("review_report")
+    with op.batch_alter_table("saved_item", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_saved_item_user_id_id"))
+
+    op.drop_table("saved_item")
+    with op.batch_alter_table("review", schema=None) as batch_op:
+        batch_op.drop_index("ix_review_queue", postgresql_where=sa.text("status = 'reported'"))
+        batch_op.drop_index(batch_op.f("ix_review_place_id_id"))
+        batch_op.drop_index(batch_op.f("ix_review_event_id_id"))
+        batch_op.drop_index(batch_op.f("ix_review_decided_by_id"))
+
+    op.drop_table("review")
+    op.drop_table("rating_summary")
     with op.batch_alter_table("source_record", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_source_record_place_id"))
 
