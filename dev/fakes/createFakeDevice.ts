@@ -103,7 +103,11 @@ export function createFakeDevice(options: FakeDeviceOptions = {}): FakeDevice {
 
   return {
     config: {apiUrl, isMapAvailable},
-    location: {requestPosition: async () => location.getValue()},
+    location: {
+      hasPermission: async () =>
+        !['denied', 'blocked'].includes(location.getValue().status),
+      requestPosition: async () => location.getValue(),
+    },
     network: {isOnline},
     storage: createMemoryStorage(),
     tokenStorage: {

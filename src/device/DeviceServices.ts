@@ -27,6 +27,8 @@ export type LocationResult =
   | {status: LocationFailure};
 
 export interface LocationService {
+  /** Whether `requestPosition` can run without a permission prompt. Never prompts. */
+  hasPermission(): Promise<boolean>;
   /** Shows the system permission prompt if necessary. Never rejects. */
   requestPosition(): Promise<LocationResult>;
 }
