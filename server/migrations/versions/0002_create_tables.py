@@ -289,6 +289,48 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "media",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("owner_id", sa.BigInteger(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("photo", "video", name="mediakind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["account.id"], name=op.f("fk_media_owner_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+        sa.UniqueConstraint("storage_key", name=op.f("uq_media_storage_key")),
+    )
+    with op.batch_alter_table("media", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_media_owner_id"), ["owner_id"], unique=False)
+
+    op.create_table(
+        "outgoing_mail",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["account.id"], name=op.f("fk_outgoing_mail_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_mail")),
+    )
+    with op.batch_alter_table("outgoing_mail", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_outgoing_mail_next_attempt_at"), ["next_attempt_at"], unique=False
+        )
+        batch_op.create_index(batch_op.f("ix_outgoing_mail_user_id"), ["user_id"], unique=False)
+
+    op.create_table(
         "place_change",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("place_id", sa.BigInteger(), nullable=False),
@@ -479,6 +521,24 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_source_record_place_id"), ["place_id"], unique=False)
 
     op.create_table(
+        "place_photo",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("place_id", sa.BigInteger(), nullable=False),
+        sa.Column("media_id", sa.BigInteger(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.CheckConstraint("description <> ''", name=op.f("ck_place_photo_description_present")),
+        sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_place_photo_media_id")),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["place.id"], name=op.f("fk_place_photo_place_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_place_photo")),
+    )
+    with op.batch_alter_table("place_photo", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_place_photo_media_id"), ["media_id"], unique=False)
+        batch_op.create_index(batch_op.f("ix_place_photo_place_id"), ["place_id"], unique=False)
+
+    op.create_table(
         "rating_summary",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("rating_count", sa.Integer(), server_default="0", nullable=False),
@@ -600,6 +660,46 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "tour",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("place_id", sa.BigInteger(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "processing", "ready", "failed", name="tourstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("video_id", sa.BigInteger(), nullable=True),
+        sa.Column("failure_reason", sa.Text(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'failed') = (failure_reason IS NOT NULL)", name=op.f("ck_tour_failure")
+        ),
+        sa.CheckConstraint("(status = 'failed') = (video_id IS NULL)", name=op.f("ck_tour_video")),
+        sa.CheckConstraint("description <> ''", name=op.f("ck_tour_description_present")),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["place.id"], name=op.f("fk_tour_place_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["video_id"], ["media.id"], name=op.f("fk_tour_video_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tour")),
+    )
+    with op.batch_alter_table("tour", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_tour_place_id"), ["place_id"], unique=False)
+        batch_op.create_index(batch_op.f("ix_tour_video_id"), ["video_id"], unique=False)
+        batch_op.create_index(
+            "uq_tour_ready", ["place_id"], unique=True, postgresql_where=sa.text("status = 'ready'")
+        )
+        batch_op.create_index(
+            "uq_tour_unpublished",
+            ["place_id"],
+            unique=True,
+            postgresql_where=sa.text("status <> 'ready'"),
+        )
+
+    op.create_table(
         "review_report",
         sa.Column("review_id", sa.BigInteger(), nullable=False),
         sa.Column("user_id", sa.BigInteger(), nullable=False),
@@ -625,6 +725,13 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_review_report_user_id"))
 
     op.drop_table("review_report")
+    with op.batch_alter_table("tour", schema=None) as batch_op:
+        batch_op.drop_index("uq_tour_unpublished", postgresql_where=sa.text("status <> 'ready'"))
+        batch_op.drop_index("uq_tour_ready", postgresql_where=sa.text("status = 'ready'"))
+        batch_op.drop_index(batch_op.f("ix_tour_video_id"))
+        batch_op.drop_index(batch_op.f("ix_tour_place_id"))
+
+    op.drop_table("tour")
     with op.batch_alter_table("saved_item", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_saved_item_user_id_id"))
 
@@ -637,6 +744,11 @@ def downgrade() -> None:
 
     op.drop_table("review")
     op.drop_table("rating_summary")
+    with op.batch_alter_table("place_photo", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_place_photo_place_id"))
+        batch_op.drop_index(batch_op.f("ix_place_photo_media_id"))
+
+    op.drop_table("place_photo")
     with op.batch_alter_table("source_record", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_source_record_place_id"))
 
@@ -653,6 +765,15 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_place_change_author_id"))
 
     op.drop_table("place_change")
+    with op.batch_alter_table("outgoing_mail", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_outgoing_mail_user_id"))
+        batch_op.drop_index(batch_op.f("ix_outgoing_mail_next_attempt_at"))
+
+    op.drop_table("outgoing_mail")
+    with op.batch_alter_table("media", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_media_owner_id"))
+
+    op.drop_table("media")
     with op.batch_alter_table("event", schema=None) as batch_op:
         batch_op.drop_index("ix_event_upcoming", postgresql_where=sa.text("status = 'approved'"))
         batch_op.drop_index("ix_event_queue", postgresql_where=sa.text("status = 'pending'"))

@@ -1,0 +1,10 @@
+"""Defaults of the web process. gunicorn reads this file from its working directory."""
+
+wsgi_app = "waywell:create_app()"
+# A thread-based worker would spend one thread on each open socket and slow download.
+worker_class = "gevent"
+worker_connections = 5000
+# Open sockets delay shutdown by this many seconds.
+graceful_timeout = 10
+# No access log: a query string holds a position and needs. The application logs each request.
+accesslog = None
