@@ -1,7 +1,8 @@
 from apiflask import APIFlask
 
 from waywell.places import history  # noqa: F401
+from waywell.templating import configure_templates
 
 
 def register_backoffice(app: APIFlask) -> None:
-    """Add this package's routes, commands and extensions to `app`."""
+    configure_templates(app)
