@@ -37,6 +37,36 @@ def upgrade() -> None:
         batch_op.create_index("ix_article_published_at", ["published_at", "id"], unique=False)
 
     op.create_table(
+        "city",
+        sa.Column("id", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("region", sa.Text(), nullable=True),
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("population", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_city")),
+    )
+    with op.batch_alter_table("city", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_city_lat_lon"), ["lat", "lon"], unique=False)
+
+    op.create_table(
+        "city_name",
+        sa.Column("name", sa.Text(collation="C"), nullable=False),
+        sa.Column("city_id", sa.BigInteger(), nullable=False),
+        sa.Column("weight", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("name", "city_id", name=op.f("pk_city_name")),
+    )
+    with op.batch_alter_table("city_name", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_city_name_weight"),
+            ["weight"],
+            unique=False,
+            postgresql_include=["name", "city_id"],
+        )
+
+    op.create_table(
         "criterion",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("bit_index", sa.SmallInteger(), nullable=False),
@@ -109,6 +139,13 @@ def upgrade() -> None:
         sa.Column("search_text", sa.Text(), nullable=False),
         sa.Column("yes_mask", sa.BigInteger(), server_default="0", nullable=False),
         sa.Column("no_mask", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column(
+            "x", sa.Double(), sa.Computed("cosd(lat) * cosd(lon)", persisted=True), nullable=False
+        ),
+        sa.Column(
+            "y", sa.Double(), sa.Computed("cosd(lat) * sind(lon)", persisted=True), nullable=False
+        ),
+        sa.Column("z", sa.Double(), sa.Computed("sind(lat)", persisted=True), nullable=False),
         sa.CheckConstraint(
             "certified = (certified_at IS NOT NULL)", name=op.f("ck_place_certification_date")
         ),
@@ -122,7 +159,7 @@ def upgrade() -> None:
             "ix_place_search",
             ["certified", "lat", "lon"],
             unique=False,
-            postgresql_include=["id", "yes_mask", "category", "search_text"],
+            postgresql_include=["id", "yes_mask", "x", "y", "z", "category", "search_text"],
             postgresql_where=sa.text("status = 'listed'"),
         )
         batch_op.create_index(
@@ -143,6 +180,21 @@ def upgrade() -> None:
     with op.batch_alter_table("rate_limit_counter", schema=None) as batch_op:
         batch_op.create_index(
             batch_op.f("ix_rate_limit_counter_expires_at"), ["expires_at"], unique=False
+        )
+
+    op.create_table(
+        "search_word",
+        sa.Column("word", sa.Text(), nullable=False),
+        sa.Column("place_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("word", name=op.f("pk_search_word")),
+    )
+    with op.batch_alter_table("search_word", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_search_word_word"),
+            ["word"],
+            unique=False,
+            postgresql_using="gin",
+            postgresql_ops={"word": "gin_trgm_ops"},
         )
 
     op.create_table(
@@ -788,6 +840,14 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_sign_in_code_expires_at"))
 
     op.drop_table("sign_in_code")
+    with op.batch_alter_table("search_word", schema=None) as batch_op:
+        batch_op.drop_index(
+            batch_op.f("ix_search_word_word"),
+            postgresql_using="gin",
+            postgresql_ops={"word": "gin_trgm_ops"},
+        )
+
+    op.drop_table("search_word")
     with op.batch_alter_table("rate_limit_counter", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_rate_limit_counter_expires_at"))
 
@@ -800,13 +860,23 @@ def downgrade() -> None:
         )
         batch_op.drop_index(
             "ix_place_search",
-            postgresql_include=["id", "yes_mask", "category", "search_text"],
+            postgresql_include=["id", "yes_mask", "x", "y", "z", "category", "search_text"],
             postgresql_where=sa.text("status = 'listed'"),
         )
 
     op.drop_table("place")
     op.drop_table("dataset")
     op.drop_table("criterion")
+    with op.batch_alter_table("city_name", schema=None) as batch_op:
+        batch_op.drop_index(
+            batch_op.f("ix_city_name_weight"), postgresql_include=["name", "city_id"]
+        )
+
+    op.drop_table("city_name")
+    with op.batch_alter_table("city", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_city_lat_lon"))
+
+    op.drop_table("city")
     with op.batch_alter_table("article", schema=None) as batch_op:
         batch_op.drop_index("ix_article_published_at")
 

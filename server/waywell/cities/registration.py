@@ -1,5 +1,9 @@
 from apiflask import APIFlask
 
+from waywell.cities.commands import cities_commands
+from waywell.cities.routes import blueprint
+
 
 def register_cities(app: APIFlask) -> None:
-    """Add this package's routes, commands and extensions to `app`."""
+    app.register_blueprint(blueprint)
+    app.cli.add_command(cities_commands)

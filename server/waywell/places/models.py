@@ -3,7 +3,7 @@
 from datetime import date
 from enum import StrEnum
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, SmallInteger, text
+from sqlalchemy import BigInteger, CheckConstraint, Computed, ForeignKey, Index, SmallInteger, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from waywell.database import Base, PrimaryKey
@@ -61,7 +61,7 @@ class Place(Base):
             "certified",
             "lat",
             "lon",
-            postgresql_include=["id", "yes_mask", "category", "search_text"],
+            postgresql_include=["id", "yes_mask", "x", "y", "z", "category", "search_text"],
             postgresql_where=text("status = 'listed'"),
         ),
         Index(
@@ -94,6 +94,10 @@ class Place(Base):
     search_text: Mapped[str]
     yes_mask: Mapped[int] = mapped_column(BigInteger, server_default="0")
     no_mask: Mapped[int] = mapped_column(BigInteger, server_default="0")
+    # The position as a unit vector, so that search needs no trigonometry per row.
+    x: Mapped[float] = mapped_column(Computed("cosd(lat) * cosd(lon)", persisted=True))
+    y: Mapped[float] = mapped_column(Computed("cosd(lat) * sind(lon)", persisted=True))
+    z: Mapped[float] = mapped_column(Computed("sind(lat)", persisted=True))
 
 
 class PlaceCriterion(Base):
@@ -111,3 +115,15 @@ class PlaceCriterion(Base):
     # The survey date, if the source gives one. Never the import date.
     checked_at: Mapped[date | None]
     recorded_at: Mapped[date]
+
+
+class SearchWord(Base):
+    """A word of some place's search text: the dictionary for spelling correction."""
+
+    __tablename__ = "search_word"
+    __table_args__ = (
+        Index(None, "word", postgresql_using="gin", postgresql_ops={"word": "gin_trgm_ops"}),
+    )
+
+    word: Mapped[str] = mapped_column(primary_key=True)
+    place_count: Mapped[int]

@@ -1,7 +1,7 @@
 from apiflask import APIFlask
 
-from waywell.places import models  # noqa: F401
+from waywell.places.routes import blueprint
 
 
 def register_places(app: APIFlask) -> None:
-    """Add this package's routes, commands and extensions to `app`."""
+    app.register_blueprint(blueprint)
