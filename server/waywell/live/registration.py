@@ -1,5 +1,7 @@
 from apiflask import APIFlask
 
+from waywell.live.sockets import LiveServer
+
 
 def register_live(app: APIFlask) -> None:
-    """Add this package's routes, commands and extensions to `app`."""
+    app.extensions["live"] = LiveServer(app)

@@ -1,7 +1,8 @@
 from apiflask import APIFlask
 
-from waywell.media import models  # noqa: F401
+from waywell.media.routes import file_blueprint, upload_blueprint
 
 
 def register_media(app: APIFlask) -> None:
-    """Add this package's routes, commands and extensions to `app`."""
+    app.register_blueprint(upload_blueprint)
+    app.register_blueprint(file_blueprint)

@@ -12,6 +12,7 @@ from waywell.media.storage import sync_path
 
 MAX_DURATION_SECONDS = 600
 UNREADABLE_VIDEO_MESSAGE = "We could not read that video. Choose an MP4 or MOV file."
+TOO_LONG_VIDEO_MESSAGE = "That video is too long. The limit is 10 minutes."
 
 
 def open_video(path: Path) -> InputContainer:
@@ -32,7 +33,5 @@ def copy_video(source: IO[bytes], path: Path) -> tuple[int, int]:
     except (av.FFmpegError, IndexError, AttributeError):
         raise InvalidInputError.for_field("file", UNREADABLE_VIDEO_MESSAGE) from None
     if round(duration_seconds) > MAX_DURATION_SECONDS:
-        raise InvalidInputError.for_field(
-            "file", "That video is too long. The limit is 10 minutes."
-        )
+        raise InvalidInputError.for_field("file", TOO_LONG_VIDEO_MESSAGE)
     return size

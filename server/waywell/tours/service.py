@@ -10,7 +10,7 @@ from waywell.errors import InvalidInputError, NotFoundError
 from waywell.jobs.queue import TaskName, enqueue_after_commit
 from waywell.media.models import Media
 from waywell.media.service import store_video
-from waywell.places.models import Place
+from waywell.places.editing import lock_place
 from waywell.tours.models import Tour, TourStatus
 
 
@@ -60,13 +60,6 @@ def describe_tour(tour: Tour, description: str) -> None:
 def remove_tour(tour: Tour) -> None:
     db.session.delete(tour)
     db.session.flush()
-
-
-def lock_place(place_id: int) -> None:
-    """Serialise the changes to one place's tours."""
-    statement = select(Place.id).where(Place.id == place_id).with_for_update(key_share=True)
-    if db.session.scalar(statement) is None:
-        raise NotFoundError("We could not find that place.")
 
 
 def validate_description(description: str) -> str:

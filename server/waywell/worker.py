@@ -1,0 +1,34 @@
+"""Entry point of the job process: `celery -A waywell.worker worker --beat`."""
+
+from collections.abc import Callable
+
+from celery.signals import worker_init
+
+from waywell import create_app
+from waywell.jobs.clean_up import delete_expired_data
+from waywell.jobs.outgoing_mail import send_due_mail
+from waywell.jobs.queue import TaskName, get_celery
+from waywell.tours.processing import process_pending_tours
+
+flask_app = create_app()
+with flask_app.app_context():
+    celery = get_celery()
+
+
+def register_task(task_name: TaskName, function: Callable[[], None]) -> None:
+    @celery.task(name=task_name.value)
+    def run_task() -> None:
+        with flask_app.app_context():
+            function()
+
+
+register_task(TaskName.SEND_MAIL, send_due_mail)
+register_task(TaskName.PROCESS_TOURS, process_pending_tours)
+register_task(TaskName.CLEAN_UP, delete_expired_data)
+
+
+@worker_init.connect
+def declare_queue(**_arguments: object) -> None:
+    """Create the broker's tables before the consumer and beat both try to."""
+    with celery.connection_for_write() as connection:
+        celery.amqp.default_queue(connection).declare()
