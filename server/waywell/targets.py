@@ -6,6 +6,8 @@ from enum import StrEnum
 from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
+from waywell.schemas import Id, Schema
+
 
 class TargetType(StrEnum):
     PLACE = "place"
@@ -24,6 +26,15 @@ class Target:
     @property
     def column_values(self) -> dict[str, int]:
         return {self.type.column_name: self.id}
+
+
+class TargetReference(Schema):
+    target_type: TargetType
+    target_id: Id
+
+    @property
+    def target(self) -> Target:
+        return Target(self.target_type, self.target_id)
 
 
 def build_target_constraint() -> CheckConstraint:

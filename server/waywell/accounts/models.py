@@ -9,6 +9,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from waywell.database import Base, CreationTime, PrimaryKey
 
+DEFAULT_RADIUS_KM = 5
+
 
 class Role(StrEnum):
     MEMBER = "member"
@@ -35,9 +37,9 @@ class AccessibilityProfile(Base):
     user_id: Mapped[int] = mapped_column(
         ForeignKey("account.id", ondelete="CASCADE"), primary_key=True
     )
-    criteria_ids: Mapped[list[str]] = mapped_column(ARRAY(Text))
-    default_radius_km: Mapped[int]
-    certified_only: Mapped[bool]
+    criteria_ids: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
+    default_radius_km: Mapped[int] = mapped_column(default=DEFAULT_RADIUS_KM)
+    certified_only: Mapped[bool] = mapped_column(default=False)
     updated_at: Mapped[datetime]
 
 

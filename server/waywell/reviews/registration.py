@@ -1,7 +1,7 @@
 from apiflask import APIFlask
 
-from waywell.reviews import models  # noqa: F401
+from waywell.reviews.routes import blueprint
 
 
 def register_reviews(app: APIFlask) -> None:
-    """Add this package's routes, commands and extensions to `app`."""
+    app.register_blueprint(blueprint)
