@@ -10,6 +10,7 @@ from waywell.database import db, get_current_time
 from waywell.errors import NotFoundError
 from waywell.imports.attributions import get_attributions
 from waywell.media.models import PlacePhoto
+from waywell.media.place_photos import list_place_photos
 from waywell.places.criteria import CRITERIA, CriterionValue
 from waywell.places.labels import SOURCE_LABELS
 from waywell.places.models import Place, PlaceCriterion, PlaceStatus
@@ -22,7 +23,7 @@ from waywell.places.schemas import (
     PlaceImage,
 )
 from waywell.reviews.models import RatingSummary
-from waywell.tours.models import Tour, TourStatus
+from waywell.tours.service import get_published_tours
 
 UNKNOWN_FACTS = {
     criterion.id: PlaceFact(
@@ -52,11 +53,14 @@ def get_place_details(place_ids: Collection[int]) -> dict[int, PlaceDetail]:
         .outerjoin(RatingSummary, RatingSummary.place_id == Place.id)
         .where(Place.id.in_(place_ids))
     )
-    facts, images, tours = get_facts(place_ids), get_images(place_ids), get_tours(place_ids)
+    facts = get_facts(place_ids)
+    place_photos = list_place_photos(place_ids)
+    tours = get_published_tours(place_ids)
     attributions = get_attributions(place_ids)
     details = {}
     for place, ratings in rows:
-        photos, tour = images[place.id], tours.get(place.id)
+        photos = [build_image(photo) for photo in place_photos[place.id]]
+        tour = tours.get(place.id)
         details[place.id] = PlaceDetail(
             id=place.id,
             name=place.name,
@@ -114,23 +118,7 @@ def get_facts(place_ids: Collection[int]) -> defaultdict[int, dict[str, PlaceFac
     return facts
 
 
-def get_images(place_ids: Collection[int]) -> defaultdict[int, list[PlaceImage]]:
-    images: defaultdict[int, list[PlaceImage]] = defaultdict(list)
-    for photo in db.session.scalars(
-        select(PlacePhoto)
-        .where(PlacePhoto.place_id.in_(place_ids))
-        .order_by(PlacePhoto.position, PlacePhoto.id)
-    ):
-        images[photo.place_id].append(
-            PlaceImage(
-                url=photo.media.url,
-                thumbnail_url=photo.media.thumbnail_url,
-                description=photo.description,
-            )
-        )
-    return images
-
-
-def get_tours(place_ids: Collection[int]) -> dict[int, Tour]:
-    statement = select(Tour).where(Tour.place_id.in_(place_ids), Tour.status == TourStatus.READY)
-    return {tour.place_id: tour for tour in db.session.scalars(statement)}
+def build_image(photo: PlacePhoto) -> PlaceImage:
+    return PlaceImage(
+        url=photo.media.url, thumbnail_url=photo.media.thumbnail_url, description=photo.description
+    )
