@@ -6,16 +6,15 @@ from typing import Annotated, Literal
 from pydantic import AfterValidator, Field
 
 from waywell.accounts.models import Role
-from waywell.places.criteria import CRITERIA_BY_ID, build_criteria_mask, list_criterion_ids
+from waywell.places.criteria import build_criteria_mask, list_criterion_ids
+from waywell.places.schemas import check_criterion_id
 from waywell.schemas import Id, InputText, Schema, build_length_validator
 from waywell.text import normalize_text
 
 
 def normalize_criterion_ids(criterion_ids: list[str]) -> list[str]:
     """Reject unknown ids, drop duplicates and sort in catalogue order."""
-    if not CRITERIA_BY_ID.keys() >= set(criterion_ids):
-        raise ValueError("One of these needs is not in our list.")
-    return list_criterion_ids(build_criteria_mask(criterion_ids))
+    return list_criterion_ids(build_criteria_mask(map(check_criterion_id, criterion_ids)))
 
 
 def normalize_display_name(display_name: str) -> str:

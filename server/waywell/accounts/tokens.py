@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 from flask import Flask
 from flask_jwt_extended import JWTManager, create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
-from jwt import PyJWTError
+from jwt import Key, PyJWTError
 from sqlalchemy import delete, select
 
 from waywell.accounts.models import SessionToken, User
@@ -18,6 +18,8 @@ TOKEN_ERRORS = (JWTExtendedException, PyJWTError)
 
 
 def init_tokens(app: Flask) -> None:
+    # PyJWT deprecates a plain string as the key.
+    app.config["JWT_SECRET_KEY"] = Key.from_secret(app.config["SECRET_KEY"], "HS256")
     JWTManager(app).user_lookup_loader(lambda _header, claims: find_user_by_claims(claims))
 
 
