@@ -24,19 +24,6 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_account_email")),
     )
     op.create_table(
-        "article",
-        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("body", sa.Text(), nullable=False),
-        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("version", sa.Integer(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_article")),
-    )
-    with op.batch_alter_table("article", schema=None) as batch_op:
-        batch_op.create_index("ix_article_published_at", ["published_at", "id"], unique=False)
-
-    op.create_table(
         "city",
         sa.Column("id", sa.BigInteger(), autoincrement=False, nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -255,91 +242,6 @@ def upgrade() -> None:
             "place_id", "subject", name=op.f("uq_certified_difference_place_id_subject")
         ),
     )
-    op.create_table(
-        "event",
-        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
-        sa.Column("proposer_id", sa.BigInteger(), nullable=True),
-        sa.Column("submission_key", sa.Text(), nullable=True),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("description", sa.Text(), nullable=False),
-        sa.Column(
-            "category",
-            sa.Enum(
-                "lodging",
-                "food_drink",
-                "outing",
-                "transport",
-                "shop",
-                "service",
-                name="category",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("accessibility_notes", sa.Text(), nullable=False),
-        sa.Column("is_yearly", sa.Boolean(), nullable=False),
-        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("time_zone", sa.Text(), nullable=False),
-        sa.Column("place_id", sa.BigInteger(), nullable=True),
-        sa.Column("address", sa.Text(), nullable=True),
-        sa.Column("city_id", sa.BigInteger(), nullable=True),
-        sa.Column("city", sa.Text(), nullable=False),
-        sa.Column("lat", sa.Double(), nullable=False),
-        sa.Column("lon", sa.Double(), nullable=False),
-        sa.Column(
-            "status",
-            sa.Enum(
-                "pending", "approved", "rejected", name="eventstatus", native_enum=False, length=32
-            ),
-            nullable=False,
-        ),
-        sa.Column("version", sa.Integer(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("decided_by_id", sa.BigInteger(), nullable=True),
-        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("reject_reason", sa.Text(), nullable=True),
-        sa.CheckConstraint(
-            "(status = 'rejected') = (reject_reason IS NOT NULL)", name=op.f("ck_event_reason")
-        ),
-        sa.CheckConstraint("end_at >= start_at", name=op.f("ck_event_date_order")),
-        sa.ForeignKeyConstraint(
-            ["decided_by_id"],
-            ["account.id"],
-            name=op.f("fk_event_decided_by_id"),
-            ondelete="SET NULL",
-        ),
-        sa.ForeignKeyConstraint(
-            ["place_id"], ["place.id"], name=op.f("fk_event_place_id"), ondelete="SET NULL"
-        ),
-        sa.ForeignKeyConstraint(
-            ["proposer_id"], ["account.id"], name=op.f("fk_event_proposer_id"), ondelete="SET NULL"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_event")),
-        sa.UniqueConstraint(
-            "proposer_id", "submission_key", name=op.f("uq_event_proposer_id_submission_key")
-        ),
-    )
-    with op.batch_alter_table("event", schema=None) as batch_op:
-        batch_op.create_index(batch_op.f("ix_event_decided_by_id"), ["decided_by_id"], unique=False)
-        batch_op.create_index(batch_op.f("ix_event_place_id"), ["place_id"], unique=False)
-        batch_op.create_index(
-            "ix_event_position",
-            ["lat", "lon", "end_at"],
-            unique=False,
-            postgresql_where=sa.text("status = 'approved'"),
-        )
-        batch_op.create_index(
-            "ix_event_queue", ["id"], unique=False, postgresql_where=sa.text("status = 'pending'")
-        )
-        batch_op.create_index(
-            "ix_event_upcoming",
-            ["end_at", "lat", "lon"],
-            unique=False,
-            postgresql_where=sa.text("status = 'approved'"),
-        )
-
     op.create_table(
         "media",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -573,6 +475,112 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_source_record_place_id"), ["place_id"], unique=False)
 
     op.create_table(
+        "article",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("image_id", sa.BigInteger(), nullable=True),
+        sa.Column("image_description", sa.Text(), nullable=True),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["image_id"], ["media.id"], name=op.f("fk_article_image_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_article")),
+    )
+    with op.batch_alter_table("article", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_article_image_id"), ["image_id"], unique=False)
+        batch_op.create_index("ix_article_published_at", ["published_at", "id"], unique=False)
+
+    op.create_table(
+        "event",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("proposer_id", sa.BigInteger(), nullable=True),
+        sa.Column("submission_key", sa.Text(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "lodging",
+                "food_drink",
+                "outing",
+                "transport",
+                "shop",
+                "service",
+                name="category",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("accessibility_notes", sa.Text(), nullable=False),
+        sa.Column("is_yearly", sa.Boolean(), nullable=False),
+        sa.Column("photo_id", sa.BigInteger(), nullable=True),
+        sa.Column("photo_description", sa.Text(), nullable=True),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("place_id", sa.BigInteger(), nullable=True),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("city_id", sa.BigInteger(), nullable=True),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "approved", "rejected", name="eventstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("decided_by_id", sa.BigInteger(), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'rejected') = (reject_reason IS NOT NULL)", name=op.f("ck_event_reason")
+        ),
+        sa.CheckConstraint("end_at >= start_at", name=op.f("ck_event_date_order")),
+        sa.ForeignKeyConstraint(
+            ["decided_by_id"],
+            ["account.id"],
+            name=op.f("fk_event_decided_by_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(["photo_id"], ["media.id"], name=op.f("fk_event_photo_id")),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["place.id"], name=op.f("fk_event_place_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["proposer_id"], ["account.id"], name=op.f("fk_event_proposer_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_event")),
+        sa.UniqueConstraint(
+            "proposer_id", "submission_key", name=op.f("uq_event_proposer_id_submission_key")
+        ),
+    )
+    with op.batch_alter_table("event", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_event_decided_by_id"), ["decided_by_id"], unique=False)
+        batch_op.create_index(batch_op.f("ix_event_photo_id"), ["photo_id"], unique=False)
+        batch_op.create_index(batch_op.f("ix_event_place_id"), ["place_id"], unique=False)
+        batch_op.create_index(
+            "ix_event_position",
+            ["lat", "lon", "end_at"],
+            unique=False,
+            postgresql_where=sa.text("status = 'approved'"),
+        )
+        batch_op.create_index(
+            "ix_event_queue", ["id"], unique=False, postgresql_where=sa.text("status = 'pending'")
+        )
+        batch_op.create_index(
+            "ix_event_upcoming",
+            ["end_at", "lat", "lon"],
+            unique=False,
+            postgresql_where=sa.text("status = 'approved'"),
+        )
+
+    op.create_table(
         "place_photo",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("place_id", sa.BigInteger(), nullable=False),
@@ -589,6 +597,46 @@ def upgrade() -> None:
     with op.batch_alter_table("place_photo", schema=None) as batch_op:
         batch_op.create_index(batch_op.f("ix_place_photo_media_id"), ["media_id"], unique=False)
         batch_op.create_index(batch_op.f("ix_place_photo_place_id"), ["place_id"], unique=False)
+
+    op.create_table(
+        "tour",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("place_id", sa.BigInteger(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "processing", "ready", "failed", name="tourstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("video_id", sa.BigInteger(), nullable=True),
+        sa.Column("failure_reason", sa.Text(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'failed') = (failure_reason IS NOT NULL)", name=op.f("ck_tour_failure")
+        ),
+        sa.CheckConstraint("(status = 'failed') = (video_id IS NULL)", name=op.f("ck_tour_video")),
+        sa.CheckConstraint("description <> ''", name=op.f("ck_tour_description_present")),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["place.id"], name=op.f("fk_tour_place_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["video_id"], ["media.id"], name=op.f("fk_tour_video_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tour")),
+    )
+    with op.batch_alter_table("tour", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_tour_place_id"), ["place_id"], unique=False)
+        batch_op.create_index(batch_op.f("ix_tour_video_id"), ["video_id"], unique=False)
+        batch_op.create_index(
+            "uq_tour_ready", ["place_id"], unique=True, postgresql_where=sa.text("status = 'ready'")
+        )
+        batch_op.create_index(
+            "uq_tour_unpublished",
+            ["place_id"],
+            unique=True,
+            postgresql_where=sa.text("status <> 'ready'"),
+        )
 
     op.create_table(
         "rating_summary",
@@ -712,46 +760,6 @@ def upgrade() -> None:
         )
 
     op.create_table(
-        "tour",
-        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
-        sa.Column("place_id", sa.BigInteger(), nullable=False),
-        sa.Column("description", sa.Text(), nullable=False),
-        sa.Column(
-            "status",
-            sa.Enum(
-                "processing", "ready", "failed", name="tourstatus", native_enum=False, length=32
-            ),
-            nullable=False,
-        ),
-        sa.Column("video_id", sa.BigInteger(), nullable=True),
-        sa.Column("failure_reason", sa.Text(), nullable=True),
-        sa.Column("attempt_count", sa.Integer(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.CheckConstraint(
-            "(status = 'failed') = (failure_reason IS NOT NULL)", name=op.f("ck_tour_failure")
-        ),
-        sa.CheckConstraint("(status = 'failed') = (video_id IS NULL)", name=op.f("ck_tour_video")),
-        sa.CheckConstraint("description <> ''", name=op.f("ck_tour_description_present")),
-        sa.ForeignKeyConstraint(
-            ["place_id"], ["place.id"], name=op.f("fk_tour_place_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(["video_id"], ["media.id"], name=op.f("fk_tour_video_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_tour")),
-    )
-    with op.batch_alter_table("tour", schema=None) as batch_op:
-        batch_op.create_index(batch_op.f("ix_tour_place_id"), ["place_id"], unique=False)
-        batch_op.create_index(batch_op.f("ix_tour_video_id"), ["video_id"], unique=False)
-        batch_op.create_index(
-            "uq_tour_ready", ["place_id"], unique=True, postgresql_where=sa.text("status = 'ready'")
-        )
-        batch_op.create_index(
-            "uq_tour_unpublished",
-            ["place_id"],
-            unique=True,
-            postgresql_where=sa.text("status <> 'ready'"),
-        )
-
-    op.create_table(
         "review_report",
         sa.Column("review_id", sa.BigInteger(), nullable=False),
         sa.Column("user_id", sa.BigInteger(), nullable=False),
@@ -777,13 +785,6 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_review_report_user_id"))
 
     op.drop_table("review_report")
-    with op.batch_alter_table("tour", schema=None) as batch_op:
-        batch_op.drop_index("uq_tour_unpublished", postgresql_where=sa.text("status <> 'ready'"))
-        batch_op.drop_index("uq_tour_ready", postgresql_where=sa.text("status = 'ready'"))
-        batch_op.drop_index(batch_op.f("ix_tour_video_id"))
-        batch_op.drop_index(batch_op.f("ix_tour_place_id"))
-
-    op.drop_table("tour")
     with op.batch_alter_table("saved_item", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_saved_item_user_id_id"))
 
@@ -796,11 +797,32 @@ def downgrade() -> None:
 
     op.drop_table("review")
     op.drop_table("rating_summary")
+    with op.batch_alter_table("tour", schema=None) as batch_op:
+        batch_op.drop_index("uq_tour_unpublished", postgresql_where=sa.text("status <> 'ready'"))
+        batch_op.drop_index("uq_tour_ready", postgresql_where=sa.text("status = 'ready'"))
+        batch_op.drop_index(batch_op.f("ix_tour_video_id"))
+        batch_op.drop_index(batch_op.f("ix_tour_place_id"))
+
+    op.drop_table("tour")
     with op.batch_alter_table("place_photo", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_place_photo_place_id"))
         batch_op.drop_index(batch_op.f("ix_place_photo_media_id"))
 
     op.drop_table("place_photo")
+    with op.batch_alter_table("event", schema=None) as batch_op:
+        batch_op.drop_index("ix_event_upcoming", postgresql_where=sa.text("status = 'approved'"))
+        batch_op.drop_index("ix_event_queue", postgresql_where=sa.text("status = 'pending'"))
+        batch_op.drop_index("ix_event_position", postgresql_where=sa.text("status = 'approved'"))
+        batch_op.drop_index(batch_op.f("ix_event_place_id"))
+        batch_op.drop_index(batch_op.f("ix_event_photo_id"))
+        batch_op.drop_index(batch_op.f("ix_event_decided_by_id"))
+
+    op.drop_table("event")
+    with op.batch_alter_table("article", schema=None) as batch_op:
+        batch_op.drop_index("ix_article_published_at")
+        batch_op.drop_index(batch_op.f("ix_article_image_id"))
+
+    op.drop_table("article")
     with op.batch_alter_table("source_record", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_source_record_place_id"))
 
@@ -826,14 +848,6 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_media_owner_id"))
 
     op.drop_table("media")
-    with op.batch_alter_table("event", schema=None) as batch_op:
-        batch_op.drop_index("ix_event_upcoming", postgresql_where=sa.text("status = 'approved'"))
-        batch_op.drop_index("ix_event_queue", postgresql_where=sa.text("status = 'pending'"))
-        batch_op.drop_index("ix_event_position", postgresql_where=sa.text("status = 'approved'"))
-        batch_op.drop_index(batch_op.f("ix_event_place_id"))
-        batch_op.drop_index(batch_op.f("ix_event_decided_by_id"))
-
-    op.drop_table("event")
     op.drop_table("certified_difference")
     op.drop_table("accessibility_profile")
     with op.batch_alter_table("sign_in_code", schema=None) as batch_op:
@@ -877,8 +891,4 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_city_lat_lon"))
 
     op.drop_table("city")
-    with op.batch_alter_table("article", schema=None) as batch_op:
-        batch_op.drop_index("ix_article_published_at")
-
-    op.drop_table("article")
     op.drop_table("account")

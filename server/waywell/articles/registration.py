@@ -1,7 +1,7 @@
 from apiflask import APIFlask
 
-from waywell.articles import models  # noqa: F401
+from waywell.articles.routes import blueprint
 
 
 def register_articles(app: APIFlask) -> None:
-    """Add this package's routes, commands and extensions to `app`."""
+    app.register_blueprint(blueprint)

@@ -7,7 +7,10 @@ from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, UniqueCon
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from waywell.accounts.models import User
+from waywell.config import get_settings
 from waywell.database import Base, CreationTime, PrimaryKey
+from waywell.events.local_time import convert_to_wall_time
+from waywell.media.models import Media
 from waywell.moderation.models import Decidable
 from waywell.places.models import Category, Place
 
@@ -51,6 +54,9 @@ class Event(Decidable, Base):
     category: Mapped[Category]
     accessibility_notes: Mapped[str]
     is_yearly: Mapped[bool] = mapped_column(default=False)
+    photo_id: Mapped[int | None] = mapped_column(ForeignKey("media.id"), index=True)
+    # The text alternative that screen readers announce.
+    photo_description: Mapped[str | None]
 
     start_at: Mapped[datetime]
     end_at: Mapped[datetime]
@@ -73,6 +79,35 @@ class Event(Decidable, Base):
 
     proposer: Mapped[User | None] = relationship(foreign_keys=[proposer_id])
     place: Mapped[Place | None] = relationship()
+    photo: Mapped[Media | None] = relationship()
+
+    @property
+    def local_start(self) -> datetime:
+        return convert_to_wall_time(self.start_at, self.time_zone)
+
+    @property
+    def local_end(self) -> datetime:
+        return convert_to_wall_time(self.end_at, self.time_zone)
+
+    @property
+    def place_name(self) -> str | None:
+        return self.place.name if self.place else None
+
+    @property
+    def proposer_name(self) -> str | None:
+        return self.proposer.display_name if self.proposer else None
+
+    @property
+    def photo_url(self) -> str | None:
+        return self.photo.url if self.photo else None
+
+    @property
+    def thumbnail_url(self) -> str | None:
+        return self.photo.thumbnail_url if self.photo else None
+
+    @property
+    def web_url(self) -> str:
+        return f"{get_settings().public_url}/web/events/{self.id}"
 
     @property
     def is_position_approximate(self) -> bool:

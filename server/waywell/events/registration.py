@@ -1,7 +1,7 @@
 from apiflask import APIFlask
 
-from waywell.events import models  # noqa: F401
+from waywell.events.routes import blueprint
 
 
 def register_events(app: APIFlask) -> None:
-    """Add this package's routes, commands and extensions to `app`."""
+    app.register_blueprint(blueprint)

@@ -1,5 +1,7 @@
 from apiflask import APIFlask
 
+from waywell.moderation.routes import blueprint
+
 
 def register_moderation(app: APIFlask) -> None:
-    """Add this package's routes, commands and extensions to `app`."""
+    app.register_blueprint(blueprint)

@@ -1,8 +1,13 @@
 """Request and response bodies of the moderation routes."""
 
+from datetime import datetime
 from typing import Annotated
 
-from waywell.schemas import InputText, Schema, build_length_validator
+from pydantic import Field
+
+from waywell.events.schemas import EventDetail
+from waywell.schemas import Id, InputText, Schema, build_length_validator
+from waywell.targets import TargetType
 
 MAX_REASON_LENGTH = 500
 
@@ -16,3 +21,50 @@ RejectReason = Annotated[
 
 class Rejection(Schema):
     reason: RejectReason
+
+
+class VersionedRejection(Rejection):
+    version: int | None = Field(default=None, description="The version that the moderator read.")
+
+
+class EventApproval(Schema):
+    version: int = Field(description="The version that the moderator read.")
+
+
+class ReviewApproval(Schema):
+    version: int | None = Field(default=None, description="The version that the moderator read.")
+
+
+class PendingEvent(EventDetail):
+    proposer_name: str | None
+    created_at: datetime
+
+
+class PendingEventPage(Schema):
+    items: list[PendingEvent]
+    next_cursor: str | None
+
+
+class ReportedReview(Schema):
+    id: Id
+    target_type: TargetType
+    target_id: Id
+    target_name: str
+    author_name: str | None
+    rating: int
+    access_rating: int
+    text: str
+    version: int
+    created_at: datetime
+    report_count: int
+
+
+class ReportedReviewPage(Schema):
+    items: list[ReportedReview]
+    next_cursor: str | None
+
+
+class ModerationCounts(Schema):
+    events: int
+    reviews: int
+    corrections: int
