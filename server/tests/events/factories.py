@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+from tests.cities.factories import create_city
 from waywell.database import db, get_current_time
 from waywell.events.models import Event, EventStatus
 from waywell.places.models import Category
@@ -28,3 +29,22 @@ def create_event(**overrides):
     db.session.add(event)
     db.session.flush()
     return event
+
+
+def create_paris():
+    return create_city(name="Paris", lat=48.8566, lon=2.3522, time_zone="Europe/Paris")
+
+
+def build_proposal(**overrides):
+    """A valid `POST /events` body while the clock is at `JANUARY_2027`."""
+    proposal = {
+        "title": "Relaxed concert",
+        "description": "An hour of chamber music with the lights up.",
+        "category": "outing",
+        "accessibilityNotes": "Step-free entrance and a quiet room.",
+        "startAt": "2027-07-10T20:00",
+        "endAt": "2027-07-10T22:00",
+    }
+    if not {"placeId", "cityId"} & overrides.keys():
+        proposal |= {"address": "1 rue de Rivoli", "cityId": str(create_paris().id)}
+    return proposal | overrides

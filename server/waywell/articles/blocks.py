@@ -1,85 +1,70 @@
 """Flattens an article's Markdown into blocks of styled text, which the app draws natively."""
 
-from dataclasses import dataclass
+from collections import Counter
+from collections.abc import Iterator
+from itertools import count
 
-from markdown_it.tree import SyntaxTreeNode
+from markdown_it.token import Token
 
 from waywell.articles.markdown import parser
 from waywell.articles.schemas import ArticleBlock, ArticleSpan, BlockKind
 
-BLOCK_KINDS = {
-    "paragraph": BlockKind.PARAGRAPH,
-    "code_block": BlockKind.CODE,
-    "fence": BlockKind.CODE,
+KINDS_BY_TAG = {
+    "h1": BlockKind.HEADING,
+    "h2": BlockKind.HEADING,
+    **dict.fromkeys(("h3", "h4", "h5", "h6"), BlockKind.SUBHEADING),
+    "p": BlockKind.PARAGRAPH,
+    "code": BlockKind.CODE,
     "hr": BlockKind.RULE,
 }
 BREAK_TEXTS = {"softbreak": " ", "hardbreak": "\n"}
-PLAIN_SPAN = ArticleSpan(text="", is_bold=False, is_italic=False, is_code=False, url=None)
-
-
-@dataclass(frozen=True)
-class Nesting:
-    list_depth: int = 0
-    is_quoted: bool = False
 
 
 def parse_blocks(source: str) -> list[ArticleBlock]:
-    return convert_children(SyntaxTreeNode(parser.parse(source)), Nesting())
-
-
-def convert_children(parent: SyntaxTreeNode, nesting: Nesting) -> list[ArticleBlock]:
-    return [block for node in parent.children for block in convert_node(node, nesting)]
-
-
-def convert_node(node: SyntaxTreeNode, nesting: Nesting) -> list[ArticleBlock]:
-    if node.type == "blockquote":
-        return convert_children(node, Nesting(nesting.list_depth, is_quoted=True))
-    if node.type in ("bullet_list", "ordered_list"):
-        return convert_list(node, Nesting(nesting.list_depth + 1, nesting.is_quoted))
-    kind = get_block_kind(node)
-    if kind == BlockKind.CODE:
-        spans = [PLAIN_SPAN.model_copy(update={"text": node.content.rstrip(), "is_code": True})]
-    else:
-        spans = collect_spans(node, PLAIN_SPAN)
-    block = ArticleBlock(
-        kind=kind,
-        spans=spans,
-        list_depth=nesting.list_depth,
-        list_marker=None,
-        is_quoted=nesting.is_quoted,
-    )
-    return [block]
-
-
-def get_block_kind(node: SyntaxTreeNode) -> BlockKind:
-    if node.type == "heading":
-        return BlockKind.HEADING if node.tag in ("h1", "h2") else BlockKind.SUBHEADING
-    return BLOCK_KINDS[node.type]
-
-
-def convert_list(node: SyntaxTreeNode, nesting: Nesting) -> list[ArticleBlock]:
     blocks: list[ArticleBlock] = []
-    for number, item in enumerate(node.children, start=int(node.attrs.get("start", 1))):
-        item_blocks = convert_children(item, nesting)
-        if item_blocks:
-            item_blocks[0].list_marker = f"{number}." if node.type == "ordered_list" else "•"
-        blocks += item_blocks
+    depth_by_tag = Counter[str]()
+    # The item numbers of each open list; `None` for a bullet list.
+    list_numbers: list[Iterator[int] | None] = []
+    list_marker = None
+    for token in parser.parse(source):
+        depth_by_tag[token.tag] += token.nesting
+        if token.type == "ordered_list_open":
+            list_numbers.append(count(int(token.attrs.get("start", 1))))
+        elif token.type == "bullet_list_open":
+            list_numbers.append(None)
+        elif token.type in ("ordered_list_close", "bullet_list_close"):
+            list_numbers.pop()
+        elif token.type == "list_item_open":
+            list_marker = f"{next(list_numbers[-1])}." if list_numbers[-1] else "•"
+        elif token.type == "list_item_close":
+            list_marker = None
+        elif token.type == "inline":
+            blocks[-1].spans = list(iterate_spans(token.children or []))
+        elif token.tag in KINDS_BY_TAG and token.nesting >= 0:
+            block = ArticleBlock(
+                kind=KINDS_BY_TAG[token.tag],
+                spans=list(iterate_spans([token])),
+                list_depth=len(list_numbers),
+                list_marker=list_marker,
+                is_quoted=depth_by_tag["blockquote"] > 0,
+            )
+            blocks.append(block)
+            list_marker = None
     return blocks
 
 
-def collect_spans(parent: SyntaxTreeNode, style: ArticleSpan) -> list[ArticleSpan]:
-    """Return the text under `parent`; each span inherits the attributes of `style`."""
-    spans: list[ArticleSpan] = []
-    for node in parent.children:
-        span = style.model_copy()
-        span.is_bold |= node.type == "strong"
-        span.is_italic |= node.type == "em"
-        span.is_code = node.type == "code_inline"
-        if node.type == "link":
-            span.url = str(node.attrs["href"])
-        if node.children:
-            spans += collect_spans(node, span)
-        elif node.token is not None:
-            span.text = BREAK_TEXTS.get(node.type, node.content)
-            spans += [span] if span.text else []
-    return spans
+def iterate_spans(tokens: list[Token]) -> Iterator[ArticleSpan]:
+    depth_by_tag = Counter[str]()
+    url = None
+    for token in tokens:
+        depth_by_tag[token.tag] += token.nesting
+        if token.tag == "a":
+            url = str(token.attrs["href"]) if token.type == "link_open" else None
+        elif text := BREAK_TEXTS.get(token.type, token.content.rstrip("\n")):
+            yield ArticleSpan(
+                text=text,
+                is_bold=depth_by_tag["strong"] > 0,
+                is_italic=depth_by_tag["em"] > 0,
+                is_code=token.tag == "code",
+                url=url,
+            )

@@ -3,7 +3,7 @@
 from datetime import datetime
 from enum import StrEnum
 
-from pydantic import Field
+from pydantic import ConfigDict, Field
 
 from waywell.schemas import Id, Schema
 
@@ -17,6 +17,9 @@ class BlockKind(StrEnum):
 
 
 class ArticleSpan(Schema):
+    # The spaces between words are at the edges of spans.
+    model_config = ConfigDict(str_strip_whitespace=False)
+
     text: str
     is_bold: bool
     is_italic: bool
