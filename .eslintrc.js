@@ -93,7 +93,7 @@ module.exports = {
         'no-restricted-syntax': ['error', {selector: 'Program', message: WEB_BRANCH.message}],
       },
     },
-    {files: ['dev/**', 'e2e/**'], env: {browser: true, node: true}},
+    {files: ['dev/**', 'e2e/**', 'scripts/**'], env: {browser: true, node: true}},
     {files: ['dev/testing/**'], env: {jest: true}},
   ],
 };

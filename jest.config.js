@@ -5,12 +5,9 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',
-  '@jsamr',
   'nativewind',
   'supercluster',
   'kdbush',
-  'marked',
-  'github-slugger',
   'color',
 ];
 

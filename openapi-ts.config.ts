@@ -4,5 +4,9 @@ export default defineConfig({
   input: './server/openapi.json',
   output: 'src/api/generated',
   logs: {file: false},
-  plugins: ['@hey-api/client-axios', '@hey-api/typescript', '@hey-api/sdk'],
+  plugins: [
+    {name: '@hey-api/client-axios', throwOnError: true},
+    '@hey-api/typescript',
+    '@hey-api/sdk',
+  ],
 });

@@ -4,7 +4,6 @@ import plugin from 'tailwindcss/plugin';
 
 import {
   type Colors,
-  MINIMUM_TARGET_SIZE,
   PAGE_WIDTH,
   READING_WIDTH,
   darkColors,
@@ -52,8 +51,9 @@ export default {
   theme: {
     colors: {...colors, transparent: 'transparent', black: '#000000', white: '#FFFFFF'},
     fontFamily: fontFamilies,
-    fontSize,
-    spacing: {...spacing, target: `${MINIMUM_TARGET_SIZE}px`},
+    // A line height shifts the text of a one-line input on iOS, so `input` has none.
+    fontSize: {...fontSize, input: '1rem'},
+    spacing,
     borderRadius: {
       none: '0px',
       md: '6px',

@@ -91,10 +91,10 @@ export const darkColors: Colors = {
 
 /** One file per weight: Android ignores a custom font when `fontWeight` is also set. */
 export const fontFamilies = {
-  regular: 'Pretendard-Regular',
-  medium: 'Pretendard-Medium',
-  semibold: 'Pretendard-SemiBold',
-  bold: 'Pretendard-Bold',
+  regular: 'PretendardStd-Regular',
+  medium: 'PretendardStd-Medium',
+  semibold: 'PretendardStd-SemiBold',
+  bold: 'PretendardStd-Bold',
 };
 
 /** Font size and line height in points, before the system's text scale. */

@@ -1,0 +1,51 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {Icon, type IconName} from './Icon';
+import {Pressable} from './Pressable';
+import {Text} from './Text';
+
+export interface ChoiceProps {
+  label: string;
+  description?: string;
+  icon?: IconName;
+  isChecked: boolean;
+  isDisabled?: boolean;
+}
+
+interface ChoiceRowProps extends ChoiceProps {
+  role: 'checkbox' | 'radio' | 'switch';
+  indicator: ReactNode;
+  onPress: () => void;
+}
+
+/** Paper's indicators are only drawn here, so their own press animation would never be seen. */
+export const STATIC_INDICATOR_THEME = {animation: {scale: 0}};
+
+/** The base of checkbox, radio and switch rows. The whole row is the control. */
+export function ChoiceRow({
+  label,
+  description,
+  icon,
+  isChecked,
+  indicator,
+  ...props
+}: ChoiceRowProps) {
+  return (
+    <Pressable
+      label={label}
+      accessibilityHint={description}
+      aria-checked={isChecked}
+      className="min-h-12 flex-row items-center gap-3 py-1.5"
+      {...props}>
+      {icon && <Icon name={icon} color={isChecked ? 'link' : 'secondary'} />}
+      <View className="flex-1">
+        <Text variant={isChecked || props.role === 'switch' ? 'label' : 'body'}>{label}</Text>
+        {description && <Text variant="small">{description}</Text>}
+      </View>
+      <View aria-hidden className="pointer-events-none">
+        {indicator}
+      </View>
+    </Pressable>
+  );
+}

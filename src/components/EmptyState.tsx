@@ -1,0 +1,39 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {Button} from './Button';
+import {Illustration, type IllustrationName} from './Illustration';
+import {Text} from './Text';
+
+interface EmptyStateProps {
+  illustration: IllustrationName;
+  title: string;
+  /** Says what to do next. */
+  message?: string;
+  action?: {label: string; onPress: () => void};
+  /** Further actions, below the main one. */
+  children?: ReactNode;
+}
+
+/** Does not scroll by itself: put it in `ScrollContent` or a list. */
+export function EmptyState({illustration, title, message, action, children}: EmptyStateProps) {
+  return (
+    <View className="w-full max-w-[420px] items-center self-center px-5 py-10">
+      <View className="mb-5 size-32 items-center justify-center rounded-full bg-info-tint">
+        <Illustration name={illustration} size={72} />
+      </View>
+      <Text variant="title" className="text-center">
+        {title}
+      </Text>
+      {message && (
+        <Text color="secondary" className="mt-2 text-center">
+          {message}
+        </Text>
+      )}
+      <View className="mt-6 w-full max-w-[300px] gap-2">
+        {action && <Button {...action} />}
+        {children}
+      </View>
+    </View>
+  );
+}

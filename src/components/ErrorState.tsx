@@ -1,0 +1,25 @@
+import {getErrorMessage, isConnectionError} from '@/api/errors';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {useIsOnline} from '@/hooks/useIsOnline';
+
+import {EmptyState} from './EmptyState';
+
+interface ErrorStateProps {
+  error: unknown;
+  onRetry: () => void;
+  title?: string;
+}
+
+export function ErrorState({error, onRetry, title = 'This didn’t load'}: ErrorStateProps) {
+  const isOnline = useIsOnline();
+  const visibleTitle = isOnline ? title : 'You are offline';
+  useAnnouncement(visibleTitle);
+  return (
+    <EmptyState
+      illustration={isConnectionError(error) ? 'antenna' : 'rainCloud'}
+      title={visibleTitle}
+      message={isOnline ? getErrorMessage(error) : 'This will load when you are back online.'}
+      action={{label: 'Try again', onPress: () => onRetry()}}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons';
+
+import type {ColorName} from '@/theme/tokens';
+import {useColors} from '@/theme/useColors';
+
+export type IconName = MaterialDesignIconsIconName;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the text or control beside it carries the meaning. */
+export function Icon({name, size = 24, color = 'heading'}: IconProps) {
+  const colors = useColors();
+  return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[color]} />;
+}

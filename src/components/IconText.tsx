@@ -1,0 +1,28 @@
+import {View} from 'react-native';
+
+import {useFontScale} from '@/device';
+import {type ColorName, typeScale} from '@/theme/tokens';
+
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+
+interface IconTextProps {
+  icon: IconName;
+  children: string;
+  color?: ColorName;
+}
+
+/** Small text that wraps beside an icon, which stays centred on the first line. */
+export function IconText({icon, children, color = 'secondary'}: IconTextProps) {
+  const lineHeight = typeScale.sm[1] * useFontScale();
+  return (
+    <View className="flex-row items-start gap-1.5">
+      <View className="justify-center" style={{height: lineHeight}}>
+        <Icon name={icon} size={18} color={color} />
+      </View>
+      <Text variant="small" color={color} className="flex-1">
+        {children}
+      </Text>
+    </View>
+  );
+}

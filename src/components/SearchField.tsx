@@ -1,0 +1,44 @@
+import clsx from 'clsx';
+import {TextInput, type TextInputProps, View} from 'react-native';
+
+import {useColors} from '@/theme/useColors';
+
+import {Icon} from './Icon';
+import {IconButton} from './IconButton';
+
+const MAX_QUERY_LENGTH = 200;
+
+interface SearchFieldProps extends TextInputProps {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchField({label, className, ...inputProps}: SearchFieldProps) {
+  const colors = useColors();
+  return (
+    <View className={clsx('flex-row items-center rounded-lg bg-muted pl-3', className)}>
+      <Icon name="magnify" size={22} color="secondary" />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={MAX_QUERY_LENGTH}
+        placeholderTextColor={colors.secondary}
+        className="min-h-12 min-w-0 flex-1 px-2 py-2 font-regular text-input text-heading"
+        {...inputProps}
+      />
+      {inputProps.value !== '' && (
+        <IconButton
+          icon="close-circle"
+          iconSize={20}
+          color="secondary"
+          label="Clear search"
+          onPress={() => inputProps.onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import {
+  type InitialState,
+  type LinkingOptions,
+  NavigationContainer,
+} from '@react-navigation/native';
+import {useMemo} from 'react';
+import {useReducedMotion} from 'react-native-reanimated';
+
+import {createNavigationTheme} from '@/theme/libraryThemes';
+import {useIsDarkTheme} from '@/theme/useColors';
+
+import {MainTabs} from './MainTabs';
+import {correctionScreens} from './correctionRoutes';
+import {eventScreens} from './eventRoutes';
+import {memberScreens} from './memberRoutes';
+import {placeScreens} from './placeRoutes';
+import {type RootParams, Stack} from './routes';
+import {searchScreens} from './searchRoutes';
+
+export interface AppNavigationProps {
+  linking?: LinkingOptions<RootParams>;
+  initialState?: InitialState;
+}
+
+export function AppNavigation(props: AppNavigationProps) {
+  const isDark = useIsDarkTheme();
+  const theme = useMemo(() => createNavigationTheme(isDark), [isDark]);
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <NavigationContainer theme={theme} {...props}>
+      <Stack.Navigator
+        initialRouteName="Tabs"
+        screenOptions={{headerShown: false, animation: isMotionReduced ? 'none' : 'default'}}>
+        <Stack.Screen name="Tabs" component={MainTabs} />
+        {searchScreens}
+        {placeScreens}
+        {memberScreens}
+        {eventScreens}
+        {correctionScreens}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,6 @@
+export type PlaceRouteParams = {
+  PlaceDetail: {placeId: string; distanceMeters?: number};
+  Tour: {placeId: string};
+};
+
+export const placeScreens = null;

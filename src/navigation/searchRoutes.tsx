@@ -1,0 +1,6 @@
+export type SearchRouteParams = {
+  Onboarding: undefined;
+  Results: undefined;
+};
+
+export const searchScreens = null;
