@@ -7,12 +7,7 @@ import type {MapViewProps} from '@/device';
  * Renders each pin as a button named by its title. To simulate panning:
  * `fireEvent(screen.getByTestId('map'), 'regionChange', region, {isGesture: true})`.
  */
-export function FakeMapView({
-  ref,
-  pins,
-  onPinPress,
-  onRegionChange,
-}: MapViewProps) {
+export function FakeMapView({ref, pins, onPinPress, onRegionChange}: MapViewProps) {
   useImperativeHandle(ref, () => ({
     animateToRegion: region => onRegionChange(region, {isGesture: false}),
   }));

@@ -88,9 +88,7 @@ export function createFakeDevice(options: FakeDeviceOptions = {}): FakeDevice {
   const isOnline = createWritableValue(options.isOnline ?? true);
   const fontScale = createWritableValue(options.fontScale ?? 1);
   const token = createWritableValue(options.token ?? null);
-  const pickedPhoto = createWritableValue<PickedPhoto | null>(
-    createFakePhoto(),
-  );
+  const pickedPhoto = createWritableValue<PickedPhoto | null>(createFakePhoto());
   const rotationListeners = new Set<(rate: RotationRate) => void>();
   const calls: FakeDeviceCalls = {
     sharedLinks: [],
@@ -104,8 +102,7 @@ export function createFakeDevice(options: FakeDeviceOptions = {}): FakeDevice {
   return {
     config: {apiUrl, isMapAvailable},
     location: {
-      hasPermission: async () =>
-        !['denied', 'blocked'].includes(location.getValue().status),
+      hasPermission: async () => !['denied', 'blocked'].includes(location.getValue().status),
       requestPosition: async () => location.getValue(),
     },
     network: {isOnline},
@@ -160,8 +157,7 @@ export function createFakeDevice(options: FakeDeviceOptions = {}): FakeDevice {
       setOnline: isOnline.setValue,
       setFontScale: fontScale.setValue,
       setPickedPhoto: pickedPhoto.setValue,
-      emitRotation: rate =>
-        rotationListeners.forEach(listener => listener(rate)),
+      emitRotation: rate => rotationListeners.forEach(listener => listener(rate)),
     },
     calls,
   };

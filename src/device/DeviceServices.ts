@@ -23,8 +23,7 @@ export type LocationFailure =
   | 'unavailable';
 
 export type LocationResult =
-  | {status: 'granted'; coordinates: Coordinates; isApproximate: boolean}
-  | {status: LocationFailure};
+  {status: 'granted'; coordinates: Coordinates; isApproximate: boolean} | {status: LocationFailure};
 
 export interface LocationService {
   /** Whether `requestPosition` can run without a permission prompt. Never prompts. */
@@ -95,10 +94,7 @@ export interface RotationRate {
 
 export interface MotionSensor {
   /** Calls `onUnavailable` when the device has no gyroscope. */
-  subscribe(
-    onRotation: (rate: RotationRate) => void,
-    onUnavailable: () => void,
-  ): Unsubscribe;
+  subscribe(onRotation: (rate: RotationRate) => void, onUnavailable: () => void): Unsubscribe;
 }
 
 export interface AccessibilityService {

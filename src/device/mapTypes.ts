@@ -11,13 +11,7 @@ export interface MapRegion extends Coordinates {
   lonDelta: number;
 }
 
-export type PinCategory =
-  | 'lodging'
-  | 'food_drink'
-  | 'outing'
-  | 'transport'
-  | 'shop'
-  | 'service';
+export type PinCategory = 'lodging' | 'food_drink' | 'outing' | 'transport' | 'shop' | 'service';
 
 interface BasePin extends Coordinates {
   id: string;

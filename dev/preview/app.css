@@ -1,0 +1,43 @@
+@import './fonts.css';
+
+:root {
+  color-scheme: light dark;
+  /* The app's text classes are in rem. */
+  font-size: calc(16px * var(--font-scale));
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  overflow: hidden;
+}
+
+body {
+  background: var(--color-background);
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* A phone's scroll indicators take no width. */
+* {
+  scrollbar-width: none;
+}
+
+/* Libraries size text in px, which a phone scales too. It does not scale icons. */
+[dir='auto']:not([class*=' text-'], [style*='MaterialDesignIcons']) {
+  zoom: var(--font-scale);
+}
+
+/* A phone draws no focus ring around a heading that takes screen-reader focus. */
+[tabindex='-1']:focus {
+  outline: none;
+}
+
+/* react-native-safe-area-context measures the padding of an element that is styled with env(). */
+[style*='safe-area-inset-top'] {
+  padding: var(--safe-area-insets) !important;
+}
