@@ -8,6 +8,7 @@ from tests.reviews.factories import create_review
 from waywell.accounts.models import User
 from waywell.database import db
 from waywell.jobs.outgoing_mail import queue_mail
+from waywell.saved.models import SavedItem
 
 EMAIL = "ada@example.org"
 
@@ -34,7 +35,7 @@ def test_no_table_holds_the_address_name_or_needs_after_deletion(client, user, r
     place = create_place()
     receive_code(EMAIL)
     client.put("/profile", json={"criteriaIds": ["adult_changing_table"]}, headers=headers)
-    client.put(f"/saved-items/place/{place.id}", headers=headers)
+    db.session.add(SavedItem(user_id=user.id, place_id=place.id))
     create_review(user_id=user.id, place_id=place.id)
     create_event(proposer_id=user.id)
     queue_mail(user.id, "Your event", "Hello Ada King")

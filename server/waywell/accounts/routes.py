@@ -44,9 +44,10 @@ def verify_code(json_data: CodeVerification) -> SignInResult:
 @require_member
 @blueprint.output({}, status_code=204)
 @blueprint.doc(operation_id="signOut", security="bearer")
-def sign_out() -> None:
+def sign_out() -> str:
     """Revoke the token of this request."""
     revoke_token(get_jwt()["jti"])
+    return ""
 
 
 @blueprint.get("/profile")
@@ -70,6 +71,7 @@ def update_profile(json_data: ProfileUpdate) -> Profile:
 @require_member
 @blueprint.output({}, status_code=204)
 @blueprint.doc(operation_id="deleteAccount", security="bearer")
-def delete_account() -> None:
+def delete_account() -> str:
     """Delete the profile and saved items. Reviews and events remain without an author."""
     service.delete_account(get_current_user())
+    return ""

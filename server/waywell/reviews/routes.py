@@ -58,14 +58,16 @@ def update_review(review_id: int, json_data: ReviewContent) -> MyReview:
 @require_member
 @blueprint.output({}, status_code=204)
 @blueprint.doc(operation_id="deleteReview", security="bearer")
-def delete_review(review_id: int) -> None:
+def delete_review(review_id: int) -> str:
     service.delete_review(get_current_user(), review_id)
+    return ""
 
 
 @blueprint.post("/reviews/<id:review_id>/report")
 @require_member
 @blueprint.output({}, status_code=204)
 @blueprint.doc(operation_id="reportReview", security="bearer")
-def report_review(review_id: int) -> None:
+def report_review(review_id: int) -> str:
     """Ask moderators to check a review. It stays visible until one hides it."""
     service.report_review(get_current_user(), review_id)
+    return ""

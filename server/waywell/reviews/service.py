@@ -1,6 +1,5 @@
 """Reading, writing and reporting reviews."""
 
-from pydantic import TypeAdapter
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import joinedload
@@ -8,6 +7,7 @@ from sqlalchemy.orm import joinedload
 from waywell.accounts.models import User
 from waywell.database import db, get_current_time
 from waywell.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
+from waywell.id_pagination import fetch_page_by_id
 from waywell.live.publish import (
     MODERATORS_ROOM,
     Topic,
@@ -15,7 +15,7 @@ from waywell.live.publish import (
     get_user_room,
     publish_update,
 )
-from waywell.pagination import CursorId, PageQuery, decode_cursor, split_page
+from waywell.pagination import PageQuery
 from waywell.rate_limits import build_daily_limit, consume_rate_limit
 from waywell.reviews.models import Review, ReviewReport, ReviewStatus
 from waywell.reviews.schemas import (
@@ -33,7 +33,6 @@ from waywell.targets import Target
 
 REVIEW_LIMIT = build_daily_limit("reviews")
 REPORT_LIMIT = build_daily_limit("reports")
-CURSOR_ADAPTER = TypeAdapter(tuple[CursorId])
 
 
 def list_reviews(target: Target, page_query: PageQuery) -> ReviewPage:
@@ -63,17 +62,8 @@ def list_my_reviews(user: User, query: MyReviewsQuery) -> MyReviewPage:
 def query_page(
     page_query: PageQuery, *conditions: ColumnElement[bool]
 ) -> tuple[list[Review], str | None]:
-    query = (
-        select(Review)
-        .options(joinedload(Review.author))
-        .where(*conditions)
-        .order_by(Review.id.desc())
-        .limit(page_query.limit + 1)
-    )
-    if page_query.cursor:
-        (last_id,) = decode_cursor(page_query.cursor, CURSOR_ADAPTER)
-        query = query.where(Review.id < last_id)
-    return split_page(db.session.scalars(query).all(), page_query.limit, lambda row: (row.id,))
+    statement = select(Review).options(joinedload(Review.author)).where(*conditions)
+    return fetch_page_by_id(statement, Review.id, page_query, descending=True)
 
 
 def build_my_reviews(reviews: list[Review]) -> list[MyReview]:

@@ -1,7 +1,7 @@
 from apiflask import APIFlask
 
-from waywell.saved import models  # noqa: F401
+from waywell.saved.routes import blueprint
 
 
 def register_saved(app: APIFlask) -> None:
-    """Add this package's routes, commands and extensions to `app`."""
+    app.register_blueprint(blueprint)
