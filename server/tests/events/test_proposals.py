@@ -1,9 +1,8 @@
-from concurrent.futures import ThreadPoolExecutor
-
 import pytest
 from sqlalchemy import func, select
 
 from tests.accounts.factories import create_auth_headers, create_user
+from tests.concurrency import send_concurrently
 from tests.events.factories import build_proposal, create_event, create_paris
 from tests.media.factories import create_media
 from tests.places.factories import create_place
@@ -138,13 +137,12 @@ def test_another_members_upload_is_refused(client):
 
 def test_simultaneous_retries_create_one_event(app):
     headers, proposal = create_auth_headers(), build_proposal(submissionKey="key")
-    db.session.commit()
 
-    def submit_proposal(_attempt_index):
-        return app.test_client().post("/events", json=proposal, headers=headers).json
-
-    with ThreadPoolExecutor(10) as executor:
-        events = list(executor.map(submit_proposal, range(10)))
+    events = send_concurrently(
+        app,
+        lambda client, body: client.post("/events", json=body, headers=headers).json,
+        [proposal] * 10,
+    )
 
     assert count_events() == 1
     assert [event["version"] for event in events] == [1] * 10

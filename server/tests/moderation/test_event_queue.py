@@ -1,10 +1,8 @@
-from concurrent.futures import ThreadPoolExecutor
-from threading import Barrier
-
 import pytest
 from sqlalchemy import select
 
 from tests.accounts.factories import create_auth_headers, create_moderator, create_user
+from tests.concurrency import send_concurrently
 from tests.events.factories import create_event
 from tests.media.factories import create_media
 from tests.places.factories import create_place
@@ -104,18 +102,12 @@ def test_one_of_two_simultaneous_moderators_succeeds_and_the_other_is_told(app):
     headers_by_action = {
         action: create_auth_headers(create_moderator()) for action in ("approve", "reject")
     }
-    db.session.commit()
-    barrier = Barrier(2)
 
-    def send_decision(action):
-        barrier.wait()
+    def send_decision(client, action):
         body = {"version": 1, "reason": "Duplicate"}
-        return app.test_client().post(
-            f"{path}/{action}", json=body, headers=headers_by_action[action]
-        )
+        return client.post(f"{path}/{action}", json=body, headers=headers_by_action[action])
 
-    with ThreadPoolExecutor(2) as executor:
-        responses = executor.map(send_decision, headers_by_action)
+    responses = send_concurrently(app, send_decision, ["approve", "reject"])
     success, conflict = sorted(responses, key=lambda response: response.status_code)
 
     assert (success.status_code, conflict.status_code) == (200, 409)

@@ -45,17 +45,20 @@ class PendingEventPage(Schema):
     next_cursor: str | None
 
 
-class ReportedReview(Schema):
+class QueuedReview(Schema):
     id: Id
     target_type: TargetType
     target_id: Id
-    target_name: str
     author_name: str | None
     rating: int
     access_rating: int
     text: str
     version: int
     created_at: datetime
+
+
+class ReportedReview(QueuedReview):
+    target_name: str
     report_count: int
 
 
@@ -67,4 +70,3 @@ class ReportedReviewPage(Schema):
 class ModerationCounts(Schema):
     events: int
     reviews: int
-    corrections: int
