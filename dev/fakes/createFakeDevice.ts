@@ -7,7 +7,7 @@ import type {
   KeyValueStorage,
   LocationResult,
   PickedPhoto,
-  RotationRate,
+  Rotation,
   SharedLink,
 } from '@/device';
 import {createWritableValue} from '@/device/observableValue';
@@ -29,7 +29,7 @@ export interface FakeDeviceControls {
   setFontScale(fontScale: number): void;
   /** What the picker returns; null simulates cancellation. */
   setPickedPhoto(photo: PickedPhoto | null): void;
-  emitRotation(rate: RotationRate): void;
+  emitRotation(rotation: Rotation): void;
 }
 
 /** What the app asked the device to do, oldest first. */
@@ -89,7 +89,7 @@ export function createFakeDevice(options: FakeDeviceOptions = {}): FakeDevice {
   const fontScale = createWritableValue(options.fontScale ?? 1);
   const token = createWritableValue(options.token ?? null);
   const pickedPhoto = createWritableValue<PickedPhoto | null>(createFakePhoto());
-  const rotationListeners = new Set<(rate: RotationRate) => void>();
+  const rotationListeners = new Set<(rotation: Rotation) => void>();
   const calls: FakeDeviceCalls = {
     sharedLinks: [],
     destinations: [],
@@ -157,7 +157,7 @@ export function createFakeDevice(options: FakeDeviceOptions = {}): FakeDevice {
       setOnline: isOnline.setValue,
       setFontScale: fontScale.setValue,
       setPickedPhoto: pickedPhoto.setValue,
-      emitRotation: rate => rotationListeners.forEach(listener => listener(rate)),
+      emitRotation: rotation => rotationListeners.forEach(listener => listener(rotation)),
     },
     calls,
   };

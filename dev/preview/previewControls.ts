@@ -1,4 +1,4 @@
-import type {LocationFailure} from '@/device';
+import type {LocationFailure, Rotation} from '@/device';
 
 import type {FakeDeviceCalls} from '../fakes/createFakeDevice';
 
@@ -15,8 +15,7 @@ export interface PreviewSettings {
 
 export interface PreviewControls {
   updateSettings(changes: Partial<PreviewSettings>): void;
-  /** Turns the simulated gyroscope by these angles in degrees. */
-  rotateDevice(rightDegrees: number, upDegrees: number): void;
+  rotateDevice(rotation: Rotation): void;
   calls: FakeDeviceCalls;
 }
 

@@ -6,8 +6,13 @@ import './app.css';
 
 import {createPreviewControls} from './device/createPreviewControls';
 import {createPreviewDevice} from './device/createPreviewDevice';
+import {applyLaunchOptions, readLaunch} from './launch';
 
+const launch = readLaunch();
 const device = createPreviewDevice();
-window.waywellPreview = createPreviewControls(device);
+const initialState = applyLaunchOptions(device, launch);
+window.waywellPreview = createPreviewControls(device, launch);
 
-createRoot(document.getElementById('root')!).render(<App device={device} />);
+createRoot(document.getElementById('root')!).render(
+  <App device={device} initialState={initialState} />,
+);

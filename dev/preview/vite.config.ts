@@ -51,6 +51,8 @@ export default defineConfig({
   build: {
     outDir: path.join(PROJECT_DIRECTORY, 'dist/preview'),
     emptyOutDir: true,
+    // The app is one bundle here, as it is on a phone.
+    chunkSizeWarningLimit: Infinity,
     rolldownOptions: {
       input: ['index.html', 'app.html'].map(page => path.join(import.meta.dirname, page)),
     },

@@ -84,17 +84,15 @@ export interface PhotoPicker {
   pickPhoto(): Promise<PickedPhoto | null>;
 }
 
-/** Radians per second around the device's axes (portrait: x right, y up, z towards the user). */
-export interface RotationRate {
-  x: number;
-  y: number;
-  z: number;
-  timestampMs: number;
+/** How far the device turned since the previous reading, whichever way up it is held. */
+export interface Rotation {
+  rightDegrees: number;
+  upDegrees: number;
 }
 
 export interface MotionSensor {
   /** Calls `onUnavailable` when the device has no gyroscope. */
-  subscribe(onRotation: (rate: RotationRate) => void, onUnavailable: () => void): Unsubscribe;
+  subscribe(onRotation: (rotation: Rotation) => void, onUnavailable: () => void): Unsubscribe;
 }
 
 export interface AccessibilityService {

@@ -1,6 +1,7 @@
 import type {LocationResult} from '@/device';
 
 import type {FakeDevice} from '../../fakes/createFakeDevice';
+import type {Launch} from '../launch';
 import {
   DEFAULT_SETTINGS,
   type PreviewControls,
@@ -10,7 +11,6 @@ import {
 import {OFFLINE_COOKIE} from '../proxyConstants';
 
 const SETTINGS_KEY = 'waywell-preview-settings';
-const ROTATION_DURATION_MS = 50;
 
 function toLocationResult(settings: PreviewSettings): LocationResult {
   if (settings.location !== 'allowed' && settings.location !== 'approximate') {
@@ -36,28 +36,12 @@ function applySettings(device: FakeDevice, settings: PreviewSettings): void {
   device.controls.setOnline(navigator.onLine && !settings.offline);
 }
 
-function toRadiansPerSecond(degrees: number): number {
-  return (degrees * (Math.PI / 180)) / (ROTATION_DURATION_MS / 1000);
-}
-
-/** A reload restarts the app on the same phone. Any other load sets the phone up from the query string. */
-function loadSettings(device: FakeDevice): PreviewSettings {
+export function createPreviewControls(device: FakeDevice, launch: Launch): PreviewControls {
   const storedSettings = sessionStorage.getItem(SETTINGS_KEY);
-  const [navigation] = performance.getEntriesByType('navigation');
-  const isReload = (navigation as PerformanceNavigationTiming).type === 'reload';
-  if (isReload && storedSettings) {
-    return JSON.parse(storedSettings);
-  }
-  const parameters = new URLSearchParams(window.location.search);
-  const token = parameters.get('token');
-  if (token) {
-    void device.tokenStorage.setToken(token);
-  }
-  return {...DEFAULT_SETTINGS, ...parseSettings(parameters)};
-}
-
-export function createPreviewControls(device: FakeDevice): PreviewControls {
-  let settings = loadSettings(device);
+  let settings: PreviewSettings =
+    launch.isRestart && storedSettings
+      ? JSON.parse(storedSettings)
+      : {...DEFAULT_SETTINGS, ...parseSettings(launch.parameters)};
 
   function updateSettings(changes: Partial<PreviewSettings>): void {
     settings = {...settings, ...changes};
@@ -65,19 +49,8 @@ export function createPreviewControls(device: FakeDevice): PreviewControls {
     applySettings(device, settings);
   }
 
-  function rotateDevice(rightDegrees: number, upDegrees: number): void {
-    const timestampMs = Date.now();
-    device.controls.emitRotation({x: 0, y: 0, z: 0, timestampMs});
-    device.controls.emitRotation({
-      x: toRadiansPerSecond(upDegrees),
-      y: toRadiansPerSecond(-rightDegrees),
-      z: 0,
-      timestampMs: timestampMs + ROTATION_DURATION_MS,
-    });
-  }
-
   updateSettings({});
   window.addEventListener('online', () => updateSettings({}));
   window.addEventListener('offline', () => updateSettings({}));
-  return {updateSettings, rotateDevice, calls: device.calls};
+  return {updateSettings, rotateDevice: device.controls.emitRotation, calls: device.calls};
 }

@@ -51,7 +51,8 @@ function layOutFrame(): void {
 }
 
 function startApp(): void {
-  iframe.src = `/app.html?${buildAppParameters()}`;
+  const launchParameters = new URLSearchParams(window.location.search);
+  iframe.src = `/app.html?${buildAppParameters()}&${launchParameters}`;
 }
 
 function describeLastCalls(calls: FakeDeviceCalls): [string, unknown][] {
@@ -88,8 +89,8 @@ form.addEventListener('change', () => {
   }
 });
 for (const button of form.querySelectorAll<HTMLElement>('[data-rotation]')) {
-  const [right = 0, up = 0] = button.dataset.rotation!.split(',').map(Number);
-  button.addEventListener('click', () => getControls()?.rotateDevice(right, up));
+  const [rightDegrees = 0, upDegrees = 0] = button.dataset.rotation!.split(',').map(Number);
+  button.addEventListener('click', () => getControls()?.rotateDevice({rightDegrees, upDegrees}));
 }
 document.getElementById('restart')!.addEventListener('click', startApp);
 document.getElementById('reinstall')!.addEventListener('click', () => {
