@@ -10,10 +10,12 @@ import {linking} from '@/navigation/linking';
 import type {RootParams} from '@/navigation/routes';
 
 import {type FakeApi, type FakeHandler, createFakeApi} from '../fakes/api/createFakeApi';
+import {searchHandlers} from '../fakes/api/searchHandlers';
 import {type FakeDevice, createFakeDevice} from '../fakes/createFakeDevice';
 
 interface RenderOptions {
   device?: FakeDevice;
+  /** Added to the place, city and criteria handlers, over which they take precedence. */
   handlers?: FakeHandler[];
   /** Runs before the first render, for example to set atoms. */
   prepare?: (services: AppServices) => void;
@@ -34,7 +36,7 @@ const TestStack = createNativeStackNavigator();
 
 function renderWithServices(element: ReactElement, options: RenderOptions): RenderedApp {
   const {device = createFakeDevice(), handlers = [], prepare} = options;
-  const api = createFakeApi(handlers, device.network.isOnline.getValue);
+  const api = createFakeApi([...searchHandlers, ...handlers], device.network.isOnline.getValue);
   const services = createAppServices(device);
   services.apiClient.setConfig({adapter: api.adapter});
   // Garbage collection timers would keep Jest running after the last test.

@@ -1,0 +1,83 @@
+import {keepPreviousData, useQuery} from '@tanstack/react-query';
+import {type ReactNode, useState} from 'react';
+import {View} from 'react-native';
+
+import {useApiClient} from '@/api/apiClient';
+import {createCitySearchQuery} from '@/api/cityQueries';
+import {getErrorMessage} from '@/api/errors';
+import type {CitySummary} from '@/api/generated';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {useDebouncedValue} from '@/hooks/useDebouncedValue';
+import {useIsOnline} from '@/hooks/useIsOnline';
+
+import {Notice} from '../Notice';
+import {SearchField} from '../SearchField';
+import {Skeleton} from '../Skeleton';
+import {CityRow} from './CityRow';
+
+interface CitySearchProps {
+  onSelect: (city: CitySummary) => void;
+  /** Displayed while the field is empty. */
+  children?: ReactNode;
+}
+
+export function CitySearch({onSelect, children}: CitySearchProps) {
+  const isOnline = useIsOnline();
+  const [text, setText] = useState('');
+  const query = useDebouncedValue(text.trim());
+  const {
+    data: cities,
+    error,
+    refetch,
+    isPlaceholderData,
+  } = useQuery({
+    ...createCitySearchQuery(useApiClient(), {q: query}),
+    placeholderData: query === '' ? undefined : keepPreviousData,
+  });
+  const isCurrent = query === text.trim() && !isPlaceholderData;
+  const bestCity = isCurrent ? cities?.[0] : undefined;
+  useAnnouncement(bestCity && `Cities found. The first is ${bestCity.name}, ${bestCity.country}.`);
+
+  function renderMatches() {
+    if (error) {
+      return (
+        <Notice
+          tone="negative"
+          message={isOnline ? getErrorMessage(error) : 'You are offline'}
+          action={{label: 'Try again', onPress: () => refetch()}}
+        />
+      );
+    }
+    if (!cities) {
+      return (
+        <Skeleton label="Looking for cities">
+          <View className="my-3 h-10 w-3/5 rounded-lg bg-neutral-tint" />
+          <View className="my-3 h-10 w-2/5 rounded-lg bg-neutral-tint" />
+        </Skeleton>
+      );
+    }
+    if (cities.length === 0) {
+      return (
+        <Notice
+          tone="neutral"
+          isAnnounced
+          message="We don’t know that city. Check the spelling, or try a larger town nearby."
+        />
+      );
+    }
+    return cities.map(city => <CityRow key={city.id} city={city} onPress={() => onSelect(city)} />);
+  }
+
+  return (
+    <View className="gap-3 pt-1">
+      <SearchField
+        label="City"
+        placeholder="Type a city or town"
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={() => bestCity && onSelect(bestCity)}
+      />
+      <View>{text.trim() === '' ? children : renderMatches()}</View>
+    </View>
+  );
+}

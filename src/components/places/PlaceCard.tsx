@@ -1,0 +1,89 @@
+import clsx from 'clsx';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {useCriterionLabel} from '@/hooks/useCriteria';
+import {useLayout} from '@/hooks/useLayout';
+
+import {Badge} from '../Badge';
+import {Icon} from '../Icon';
+import {IconText} from '../IconText';
+import {Pressable} from '../Pressable';
+import {Text} from '../Text';
+import {PlaceThumbnail} from './PlaceThumbnail';
+import {
+  type CardPlace,
+  buildNeedLines,
+  describePlace,
+  formatKindAndPosition,
+  getMatchScore,
+} from './placeCardContent';
+
+interface PlaceCardProps {
+  place: CardPlace;
+  onPress: () => void;
+  /** One icon button. It is a sibling of the card, so that screen readers reach it. */
+  action?: ReactNode;
+  /** A badge such as "No longer listed". */
+  warning?: string;
+}
+
+export function PlaceCard({place, onPress, action, warning}: PlaceCardProps) {
+  const {isCramped} = useLayout();
+  const needLines = buildNeedLines(place, useCriterionLabel());
+  const score = getMatchScore(place);
+
+  return (
+    <View>
+      <Pressable
+        role="button"
+        label={describePlace(place, needLines, warning)}
+        onPress={onPress}
+        className="flex-row gap-3 px-5 py-4">
+        <View className="flex-1 gap-1">
+          {(warning || place.certified || score) && (
+            <View className={clsx('mb-0.5 flex-row flex-wrap gap-1.5', isCramped && 'pr-8')}>
+              {warning && <Badge label={warning} tone="negative" icon="alert-circle" />}
+              {place.certified && <Badge label="Certified" tone="info" icon="check-decagram" />}
+              {score && (
+                <Badge
+                  label={`${score.metCount}/${score.requestedCount} needs met`}
+                  tone={score.tone}
+                />
+              )}
+            </View>
+          )}
+          <Text variant="strong" className={clsx(isCramped && 'pr-8')}>
+            {place.name}
+          </Text>
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Text variant="small" className="shrink">
+              {formatKindAndPosition(place)}
+            </Text>
+            {place.ratingAvg !== null && (
+              <View className="flex-row items-center gap-0.5">
+                <Icon name="star" size={16} color="star" />
+                <Text variant="small">{`${place.ratingAvg.toFixed(1)} (${place.ratingCount})`}</Text>
+              </View>
+            )}
+          </View>
+          {needLines.map(line => (
+            <IconText key={line.icon} icon={line.icon} color={line.color}>
+              {line.text}
+            </IconText>
+          ))}
+        </View>
+        {!isCramped && (
+          <View className={clsx(Boolean(action) && 'pb-7')}>
+            <PlaceThumbnail place={place} />
+          </View>
+        )}
+      </Pressable>
+      {action && (
+        <View className={clsx('absolute right-2', isCramped ? 'top-3' : 'top-[88px]')}>
+          {action}
+        </View>
+      )}
+    </View>
+  );
+}
