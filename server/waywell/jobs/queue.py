@@ -18,6 +18,7 @@ from waywell.database import run_after_commit
 class TaskName(StrEnum):
     SEND_MAIL = "waywell.send_mail"
     PROCESS_TOURS = "waywell.process_tours"
+    PROCESS_SPREADSHEETS = "waywell.process_spreadsheets"
     CLEAN_UP = "waywell.clean_up"
 
 

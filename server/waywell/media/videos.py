@@ -17,7 +17,7 @@ TOO_LONG_VIDEO_MESSAGE = "That video is too long. The limit is 10 minutes."
 
 def open_video(path: Path) -> InputContainer:
     # With format detection, a text file opens as a playlist that can name other local files.
-    return av.open(str(path), format="mp4", metadata_errors="replace")
+    return av.open(str(path), format="mp4")
 
 
 def copy_video(source: IO[bytes], path: Path) -> tuple[int, int]:

@@ -1,0 +1,1 @@
+"""Invented data for development and end-to-end tests."""

@@ -1,0 +1,1 @@
+"""Flat illustrations, drawn in code."""
