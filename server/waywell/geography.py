@@ -44,9 +44,10 @@ def build_circle_condition(
     radius_meters: float,
 ) -> ColumnElement[bool]:
     """Match rows within `radius_meters`, in a form that an index on (lat, lon) serves."""
-    haversine = func.pow(func.sind((lat_column - lat) / 2), 2) + func.cosd(lat) * func.cosd(
-        lat_column
-    ) * func.pow(func.sind((lon_column - lon) / 2), 2)
+    # Adding 360 rounds away angles so small that PostgreSQL would raise an underflow error.
+    lat_term = func.pow(func.sind((lat_column - lat + 360) / 2), 2)
+    lon_term = func.pow(func.sind((lon_column - lon + 360) / 2), 2)
+    haversine = lat_term + func.cosd(lat) * func.cosd(lat_column) * lon_term
     return and_(
         build_box_condition(lat_column, lon_column, compute_bounding_box(lat, lon, radius_meters)),
         haversine <= math.sin(radius_meters / EARTH_RADIUS_METERS / 2) ** 2,

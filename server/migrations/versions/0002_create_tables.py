@@ -130,9 +130,12 @@ def upgrade() -> None:
             "x", sa.Double(), sa.Computed("cosd(lat) * cosd(lon)", persisted=True), nullable=False
         ),
         sa.Column(
-            "y", sa.Double(), sa.Computed("cosd(lat) * sind(lon)", persisted=True), nullable=False
+            "y",
+            sa.Double(),
+            sa.Computed("cosd(lat) * sind(lon + 360)", persisted=True),
+            nullable=False,
         ),
-        sa.Column("z", sa.Double(), sa.Computed("sind(lat)", persisted=True), nullable=False),
+        sa.Column("z", sa.Double(), sa.Computed("sind(lat + 360)", persisted=True), nullable=False),
         sa.CheckConstraint(
             "certified = (certified_at IS NOT NULL)", name=op.f("ck_place_certification_date")
         ),

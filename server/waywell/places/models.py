@@ -95,9 +95,10 @@ class Place(Base):
     yes_mask: Mapped[int] = mapped_column(BigInteger, server_default="0")
     no_mask: Mapped[int] = mapped_column(BigInteger, server_default="0")
     # The position as a unit vector, so that search needs no trigonometry per row.
+    # Adding 360 rounds away angles so small that PostgreSQL would raise an underflow error.
     x: Mapped[float] = mapped_column(Computed("cosd(lat) * cosd(lon)", persisted=True))
-    y: Mapped[float] = mapped_column(Computed("cosd(lat) * sind(lon)", persisted=True))
-    z: Mapped[float] = mapped_column(Computed("sind(lat)", persisted=True))
+    y: Mapped[float] = mapped_column(Computed("cosd(lat) * sind(lon + 360)", persisted=True))
+    z: Mapped[float] = mapped_column(Computed("sind(lat + 360)", persisted=True))
 
 
 class PlaceCriterion(Base):

@@ -15,6 +15,7 @@ from waywell.geography import (
 )
 from waywell.pagination import CursorId
 from waywell.places.criteria import CRITERIA, build_criteria_mask
+from waywell.places.models import Category
 from waywell.places.schemas import PlaceQuery
 
 INNER_RADII_KM = (1, 5)
@@ -72,8 +73,10 @@ def scan_circle(
     after: Rank | None,
     limit: int,
 ) -> list[Rank]:
-    x, y, z = compute_unit_vector(query.lat, query.lon)
-    parameters: dict[str, object] = {
+    # PostgreSQL raises an underflow error when it squares a difference as small as 1e-200.
+    x, y, z = compute_unit_vector(round(query.lat, 12), round(query.lon, 12))
+    conditions, parameters = build_filters(query.category, words)
+    parameters |= {
         **compute_bounding_box(query.lat, query.lon, radius_km * 1000)._asdict(),
         "certified": certified,
         "x": x,
@@ -83,15 +86,27 @@ def scan_circle(
         "mask": build_criteria_mask(query.criteria),
         "limit": limit,
     }
-    conditions = []
     if query.match_all:
         conditions.append("yes_mask & :mask = :mask")
     elif min_score:
         conditions.append(f"{SCORE} >= :min_score")
         parameters["min_score"] = min_score
-    if query.category:
+    if after:
+        conditions.append(f"(-{SCORE}, {SQUARED_CHORD}, id) > (:negated_score, :chord, :id)")
+        parameters.update(negated_score=-after.score, chord=after.squared_chord, id=after.place_id)
+    rows = db.session.execute(build_scan_statement(tuple(conditions)), parameters)
+    return [Rank(*row) for row in rows]
+
+
+def build_filters(
+    category: Category | None, words: Sequence[str]
+) -> tuple[list[str], dict[str, object]]:
+    """Return SQL conditions and their parameters."""
+    conditions = []
+    parameters: dict[str, object] = {}
+    if category:
         conditions.append("category = :category")
-        parameters["category"] = query.category.value
+        parameters["category"] = category.value
     for index, word in enumerate(words):
         # A shorter pattern has no trigram, and LIKE would read the whole trigram index.
         if len(word) < MIN_TRIGRAM_LENGTH:
@@ -99,11 +114,7 @@ def scan_circle(
         else:
             conditions.append(f"search_text LIKE '%' || :word_{index} || '%'")
         parameters[f"word_{index}"] = word
-    if after:
-        conditions.append(f"(-{SCORE}, {SQUARED_CHORD}, id) > (:negated_score, :chord, :id)")
-        parameters.update(negated_score=-after.score, chord=after.squared_chord, id=after.place_id)
-    rows = db.session.execute(build_scan_statement(tuple(conditions)), parameters)
-    return [Rank(*row) for row in rows]
+    return conditions, parameters
 
 
 @lru_cache(maxsize=256)
