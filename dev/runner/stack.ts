@@ -1,4 +1,3 @@
-import path from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 
 import {type Command, ProcessGroup} from './ProcessGroup';
@@ -45,6 +44,7 @@ export async function startServer(
     executable: getServerExecutable('gunicorn'),
     args: [
       `--bind=${settings.bindAddress}:${settings.apiPort}`,
+      '--graceful-timeout=1',
       ...gunicornArgs,
     ],
   });
@@ -58,7 +58,6 @@ export async function startServer(
       'worker',
       '--beat',
       '--concurrency=2',
-      `--schedule=${path.join(settings.stateDirectory, 'beat-schedule')}`,
     ],
   });
   await waitUntilAvailable(`http://127.0.0.1:${settings.apiPort}/health`);

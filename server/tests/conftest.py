@@ -58,6 +58,7 @@ def settings(database_url, tmp_path_factory):
         secret_key="test-secret-key-of-at-least-32-characters",
         public_url="https://waywell.test",
         media_directory=tmp_path_factory.mktemp("media"),
+        celery_broker_url="memory://",
         database_pool_size=25,
         log_level="WARNING",
     )

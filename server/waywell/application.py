@@ -29,6 +29,7 @@ from waywell.reviews.registration import register_reviews
 from waywell.saved.registration import register_saved
 from waywell.schemas import MAX_ID
 from waywell.security_headers import add_security_headers
+from waywell.templating import configure_templates
 from waywell.tours.registration import register_tours
 from waywell.website.registration import register_website
 
@@ -60,6 +61,7 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     configure_logging(app, settings.log_level)
     configure_openapi(app)
     init_database(app, settings)
+    configure_templates(app)
     register_error_handlers(app)
     app.after_request(add_security_headers)
     register_features(app)

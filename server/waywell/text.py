@@ -11,10 +11,14 @@ REPLACEMENTS = str.maketrans(
 # Latin, Greek and Cyrillic accents, then Hebrew and Arabic vowel points. Other scripts' marks
 # are part of the spelling.
 ACCENTS = re.compile("[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7\u064b-\u065f]")
+# Most names are ASCII, and imports normalise millions of them.
+ASCII_WORD = re.compile("[a-z0-9]+")
 
 
 def normalize_text(text: str) -> str:
     """Lower-case `text`, drop accents, and reduce punctuation to single spaces."""
+    if text.isascii():
+        return " ".join(ASCII_WORD.findall(text.lower().translate(REPLACEMENTS)))
     decomposed = unicodedata.normalize("NFKD", text.translate(REPLACEMENTS)).casefold()
     folded = unicodedata.normalize("NFC", ACCENTS.sub("", decomposed).translate(REPLACEMENTS))
     characters = (

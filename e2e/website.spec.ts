@@ -1,0 +1,106 @@
+import type {Page} from '@playwright/test';
+
+import {expectNoAxeViolations} from './support/axe';
+import {stack} from './support/stack';
+import {expect, test} from './support/test';
+
+test.use({baseURL: stack.apiUrl});
+
+const LINDEN_SEARCH_PATH = '/web?city=Bristol&q=linden';
+const LIST_PATHS = [
+  '/web',
+  '/web?city=Bristol&criteria=wheelchair_access&criteria=induction_loop',
+  '/web?city=Nowhere+at+all',
+  '/web?city=Bristol&q=xqzxqz',
+  '/web?criteria=unlisted',
+  '/web/events',
+  '/web/events?city=Bristol',
+  '/web/news',
+  '/web/missing',
+];
+
+async function openFirstLink(page: Page, listPath: string, prefix: string) {
+  await page.goto(listPath);
+  await page.locator(`main a[href^="${prefix}"]`).first().click();
+  await page.waitForURL(`${prefix}*`);
+}
+
+async function expectAccessiblePage(page: Page) {
+  await expectNoAxeViolations(page);
+  const overflow = await page.evaluate(
+    () => document.documentElement.scrollWidth - window.innerWidth,
+  );
+  expect(overflow, `horizontal overflow of ${page.url()}`).toBe(0);
+}
+
+async function pressTabUntil(page: Page, selector: string) {
+  const focusedElement = page.locator(selector).and(page.locator(':focus'));
+  for (let pressCount = 0; pressCount < 30; pressCount++) {
+    await page.keyboard.press('Tab');
+    if ((await focusedElement.count()) > 0) {
+      return;
+    }
+  }
+  throw new Error(`Tab did not reach ${selector} in 30 presses`);
+}
+
+for (const [width, colorScheme] of [
+  [1280, 'light'],
+  [320, 'dark'],
+] as const) {
+  test(`public pages pass axe at ${width} px`, async ({page}) => {
+    await page.setViewportSize({width, height: 800});
+    await page.emulateMedia({colorScheme});
+    for (const path of LIST_PATHS) {
+      await page.goto(path);
+      await expectAccessiblePage(page);
+    }
+    for (const [listPath, prefix] of [
+      [LINDEN_SEARCH_PATH, '/web/places/'],
+      ['/web/events?city=Bristol', '/web/events/'],
+      ['/web/news', '/web/articles/'],
+    ]) {
+      await openFirstLink(page, listPath, prefix);
+      await expectAccessiblePage(page);
+    }
+  });
+}
+
+test('Near me searches around the position', async ({page, context}) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({latitude: 51.4545, longitude: -2.5879});
+  await page.goto('/web');
+  await page.getByRole('button', {name: 'Near me'}).click();
+  await expect(page.getByRole('link', {name: 'The Linden Café'})).toBeVisible();
+});
+
+test('dragging the tour pans it', async ({page}) => {
+  await openFirstLink(page, LINDEN_SEARCH_PATH, '/web/places/');
+  const viewport = page.locator('.tour-viewport--draggable');
+  const getTranslation = () =>
+    page.locator('video').evaluate(video => video.style.translate);
+  await viewport.hover({position: {x: 200, y: 100}});
+  const initialTranslation = await getTranslation();
+  await page.mouse.down();
+  await viewport.hover({position: {x: 50, y: 100}});
+  expect(await getTranslation()).not.toBe(initialTranslation);
+});
+
+test.describe('without JavaScript', () => {
+  test.use({javaScriptEnabled: false});
+
+  test('the keyboard alone leads from search to a place', async ({page}) => {
+    await page.goto('/');
+    await pressTabUntil(page, '#q');
+    await page.keyboard.type('linden');
+    await pressTabUntil(page, '#city');
+    await page.keyboard.type('bristol');
+    await page.keyboard.press('Enter');
+    await page.waitForURL(/city=bristol/);
+    await pressTabUntil(page, 'a[href^="/web/places/"]');
+    await page.keyboard.press('Enter');
+    await expect(page.getByRole('heading', {level: 1})).toHaveText(
+      'The Linden Café',
+    );
+  });
+});

@@ -1,0 +1,41 @@
+{% extends "base.html" %}
+{% from "macros/components.html" import icon, wordmark %}
+
+{% block head %}
+  <link rel="stylesheet" href="{{ url_for('static', filename='website.css') }}">
+  <script type="module" src="{{ url_for('static', filename='near-me.js') }}"></script>
+  {% block metadata %}{% endblock %}
+{% endblock %}
+
+{% block body_class %}website{% endblock %}
+{% block main_class %}page page--padded{% endblock %}
+
+{% block header %}
+  <header class="site-header">
+    <div class="page row row--spread">
+      {{ wordmark(url_for("website.show_search")) }}
+      <nav class="row gap-xs" aria-label="Main">
+        {% for name, label, endpoint in [
+          ("places", "Places", "website.show_search"),
+          ("events", "Events", "website.show_events"),
+          ("news", "News", "website.show_news"),
+        ] %}
+          <a href="{{ url_for(endpoint) }}"{{ ' aria-current="true"'|safe if name == section }}>{{ label }}</a>
+        {% endfor %}
+        <a class="site-header__app" href="waywell://{{ app_path }}">{{ icon("cellphone") }}Open in the app</a>
+      </nav>
+    </div>
+  </header>
+{% endblock %}
+
+{% block footer %}
+  <footer class="site-footer">
+    <div class="page stack gap-xs secondary">
+      <p><strong>Know before you go.</strong> “Unknown” means that nobody has recorded it yet. If it matters, ask the place before you travel.</p>
+      <p>
+        Includes data © <a href="https://www.openstreetmap.org/copyright">OpenStreetMap contributors</a> (ODbL),
+        from Acceslibre (Licence Ouverte 2.0) and from <a href="https://www.geonames.org">GeoNames</a> (CC BY 4.0).
+      </p>
+    </div>
+  </footer>
+{% endblock %}
