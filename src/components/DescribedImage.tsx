@@ -1,0 +1,22 @@
+import clsx from 'clsx';
+import {Image} from 'react-native';
+
+interface DescribedImageProps {
+  uri: string;
+  /** Null hides the image from screen readers. */
+  description: string | null;
+  className?: string;
+}
+
+/** A full-width 16:9 picture. */
+export function DescribedImage({uri, description, className}: DescribedImageProps) {
+  return (
+    <Image
+      source={{uri}}
+      accessible={description !== null}
+      aria-label={description ?? undefined}
+      accessibilityIgnoresInvertColors
+      className={clsx('aspect-video w-full rounded-xl bg-muted', className)}
+    />
+  );
+}

@@ -1,0 +1,83 @@
+import {useNavigation} from '@react-navigation/native';
+import clsx from 'clsx';
+import {memo} from 'react';
+import {Image, View} from 'react-native';
+
+import type {EventSummary} from '@/api/generated';
+import {useLayout} from '@/hooks/useLayout';
+
+import {Badge} from '../Badge';
+import {IconText} from '../IconText';
+import {Pressable} from '../Pressable';
+import {Text} from '../Text';
+import {DateTile} from './DateTile';
+import {
+  formatCompactSchedule,
+  formatScheduleLines,
+  formatVenueName,
+  hasEventEnded,
+} from './eventText';
+
+const MAX_SUMMARY_LENGTH = 90;
+
+interface EventCardProps {
+  event: EventSummary;
+  /** Leaves out the photo and the vertical padding of a full list row. */
+  isCompact?: boolean;
+}
+
+/** Cuts at a word boundary, whatever the text size. The event's page has the full notes. */
+function summarizeNotes(notes: string): string {
+  const text = notes.replace(/\s+/g, ' ');
+  if (text.length <= MAX_SUMMARY_LENGTH) {
+    return text;
+  }
+  return `${text.slice(0, MAX_SUMMARY_LENGTH).replace(/[,.;:]? \S*$/, '')}…`;
+}
+
+export const EventCard = memo(function EventCard({event, isCompact = false}: EventCardProps) {
+  const navigation = useNavigation();
+  const {isCramped} = useLayout();
+  const hasEnded = hasEventEnded(event);
+  const accessSummary = summarizeNotes(event.accessibilityNotes);
+  const sentences = [
+    event.title,
+    formatScheduleLines(event).join(', '),
+    formatVenueName(event),
+    hasEnded && 'Ended',
+    event.isYearly && 'Happens every year',
+    `Access: ${accessSummary}`,
+  ];
+
+  return (
+    <Pressable
+      role="button"
+      label={sentences.filter(Boolean).join('. ')}
+      onPress={() => navigation.navigate('EventDetail', {eventId: event.id})}
+      className={clsx('flex-row gap-3 px-5', isCompact ? 'py-2.5' : 'py-4')}>
+      {!isCramped && <DateTile wallTime={event.localStart} />}
+      <View className="flex-1 gap-1">
+        <View className="flex-row gap-3">
+          <View className="flex-1 gap-1">
+            <Text variant="strong">{event.title}</Text>
+            <Text variant="small">
+              {formatCompactSchedule(event)} · {formatVenueName(event)}
+            </Text>
+          </View>
+          {event.thumbnailUrl && !isCompact && !isCramped && (
+            <Image source={{uri: event.thumbnailUrl}} className="size-14 rounded-lg bg-muted" />
+          )}
+        </View>
+        <IconText icon="human" color="info">
+          {accessSummary}
+        </IconText>
+        {!isCompact && (hasEnded || event.isYearly) && (
+          <View className="mt-1 flex-row flex-wrap gap-1.5">
+            {hasEnded && <Badge label="Ended" tone="warning" icon="calendar-remove" />}
+            {event.isYearly && <Badge label="Happens every year" tone="neutral" icon="autorenew" />}
+          </View>
+        )}
+      </View>
+    </Pressable>
+  );
+});

@@ -1,0 +1,78 @@
+import {useForm} from 'react-hook-form';
+import {View} from 'react-native';
+
+import {BottomSheet} from '@/modals/BottomSheet';
+import {buildLengthRule} from '@/utils/buildLengthRule';
+
+import {Button} from '../Button';
+import {ButtonRow} from '../ButtonRow';
+import {Chip} from '../Chip';
+import {Notice} from '../Notice';
+import {Text} from '../Text';
+import {TextField} from '../form/TextField';
+
+const MAX_REASON_LENGTH = 500;
+const REASON_RULES = buildLengthRule(1, MAX_REASON_LENGTH, 'Give a reason.');
+
+interface RejectionSheetProps {
+  isOpen: boolean;
+  subject: string;
+  commonReasons: readonly string[];
+  isLoading: boolean;
+  errorMessage: string | null;
+  onReject: (reason: string) => void;
+  onClose: () => void;
+}
+
+export function RejectionSheet({
+  isOpen,
+  subject,
+  commonReasons,
+  isLoading,
+  errorMessage,
+  onReject,
+  onClose,
+}: RejectionSheetProps) {
+  const {control, handleSubmit, setValue} = useForm({defaultValues: {reason: ''}});
+  return (
+    <BottomSheet
+      isOpen={isOpen}
+      title="Why are you rejecting this?"
+      onClose={onClose}
+      footer={
+        <ButtonRow>
+          <Button label="Cancel" variant="secondary" onPress={onClose} />
+          <Button
+            label="Reject"
+            variant="danger"
+            isLoading={isLoading}
+            onPress={handleSubmit(({reason}) => onReject(reason.trim()))}
+          />
+        </ButtonRow>
+      }>
+      <View className="gap-4">
+        <Text color="secondary">{subject}</Text>
+        <TextField
+          control={control}
+          name="reason"
+          rules={REASON_RULES}
+          label="Reason"
+          hint="The member who wrote it will see this."
+          multiline
+          style={{minHeight: 88}}
+        />
+        <View className="flex-row flex-wrap gap-2">
+          {commonReasons.map(reason => (
+            <Chip
+              key={reason}
+              label={reason}
+              accessibleLabel={`Use the reason: ${reason}`}
+              onPress={() => setValue('reason', reason, {shouldValidate: true})}
+            />
+          ))}
+        </View>
+        {errorMessage && <Notice tone="negative" message={errorMessage} />}
+      </View>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,35 @@
+import {useInfiniteQuery} from '@tanstack/react-query';
+
+import {useApiClient} from '@/api/apiClient';
+import {buildArticleListQuery} from '@/api/articleQueries';
+import {EmptyState} from '@/components/EmptyState';
+import {PagedList} from '@/components/PagedList';
+import {Screen} from '@/components/Screen';
+import {ArticleCard} from '@/components/articles/ArticleCard';
+import {useLayout} from '@/hooks/useLayout';
+
+export function NewsScreen() {
+  const query = useInfiniteQuery(buildArticleListQuery(useApiClient()));
+  const {isWide} = useLayout();
+  return (
+    <Screen title="News" width="page">
+      <PagedList
+        query={query}
+        width="page"
+        numColumns={isWide ? 2 : 1}
+        ItemSeparatorComponent={null}
+        renderItem={({item}) => (
+          <ArticleCard article={item} isExpanded className="px-5 pb-6 pt-2" />
+        )}
+        errorTitle="The news didn’t load"
+        emptyState={
+          <EmptyState
+            illustration="newspaper"
+            title="No news yet"
+            message="Guides and stories about getting out and about will appear here."
+          />
+        }
+      />
+    </Screen>
+  );
+}
