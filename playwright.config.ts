@@ -21,8 +21,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath:
-        process.env.CHROMIUM_PATH ??
-        execSync('command -v chromium', {encoding: 'utf8'}).trim(),
+        process.env.CHROMIUM_PATH ?? execSync('command -v chromium', {encoding: 'utf8'}).trim(),
     },
   },
   projects: [

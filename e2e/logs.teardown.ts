@@ -14,12 +14,8 @@ test('logs hold no e-mail address', () => {
 });
 
 test('logs hold no sign-in code', () => {
-  const codes = readMailbox().flatMap(
-    mail => mail.text.match(SIGN_IN_CODE_PATTERN) ?? [],
-  );
-  expect(codes.flatMap(code => findLogLines(RegExp(`\\b${code}\\b`)))).toEqual(
-    [],
-  );
+  const codes = readMailbox().flatMap(mail => mail.text.match(SIGN_IN_CODE_PATTERN) ?? []);
+  expect(codes.flatMap(code => findLogLines(RegExp(`\\b${code}\\b`)))).toEqual([]);
 });
 
 test('logs hold no token', () => {
@@ -37,7 +33,5 @@ test('logs hold no criterion', async ({request}) => {
 });
 
 test('server logs hold no error or warning', () => {
-  expect(
-    findLogLines(/^\[(web|worker)\].*(ERROR|WARNING|Warning|Traceback)/),
-  ).toEqual([]);
+  expect(findLogLines(/^\[(web|worker)\].*(ERROR|WARNING|Warning|Traceback)/)).toEqual([]);
 });

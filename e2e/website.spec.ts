@@ -77,8 +77,7 @@ test('Near me searches around the position', async ({page, context}) => {
 test('dragging the tour pans it', async ({page}) => {
   await openFirstLink(page, LINDEN_SEARCH_PATH, '/web/places/');
   const viewport = page.locator('.tour-viewport--draggable');
-  const getTranslation = () =>
-    page.locator('video').evaluate(video => video.style.translate);
+  const getTranslation = () => page.locator('video').evaluate(video => video.style.translate);
   await viewport.hover({position: {x: 200, y: 100}});
   const initialTranslation = await getTranslation();
   await page.mouse.down();
@@ -99,8 +98,6 @@ test.describe('without JavaScript', () => {
     await page.waitForURL(/city=bristol/);
     await pressTabUntil(page, 'a[href^="/web/places/"]');
     await page.keyboard.press('Enter');
-    await expect(page.getByRole('heading', {level: 1})).toHaveText(
-      'The Linden Café',
-    );
+    await expect(page.getByRole('heading', {level: 1})).toHaveText('The Linden Café');
   });
 });

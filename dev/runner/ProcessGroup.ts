@@ -63,9 +63,7 @@ export class ProcessGroup {
     this.children.add(child);
     child.on('exit', () => this.children.delete(child));
     for (const input of [child.stdout, child.stderr]) {
-      createInterface({input}).on('line', line =>
-        this.writeLine(`[${command.name}] ${line}`),
-      );
+      createInterface({input}).on('line', line => this.writeLine(`[${command.name}] ${line}`));
     }
     return child;
   }

@@ -2,11 +2,7 @@ import {mkdirSync, rmSync} from 'node:fs';
 import {Client} from 'pg';
 
 import type {ProcessGroup} from './ProcessGroup';
-import {
-  SERVER_DIRECTORY,
-  type StackSettings,
-  getServerExecutable,
-} from './stackSettings';
+import {SERVER_DIRECTORY, type StackSettings, getServerExecutable} from './stackSettings';
 
 async function executeSql(
   databaseUrl: string,
@@ -61,8 +57,7 @@ export async function populateDatabase(
       environment,
     });
   const isEmpty = async (table: string) =>
-    (await executeSql(settings.databaseUrl, `SELECT 1 FROM ${table} LIMIT 1`))
-      .length === 0;
+    (await executeSql(settings.databaseUrl, `SELECT 1 FROM ${table} LIMIT 1`)).length === 0;
 
   await runFlask('db', 'upgrade');
   if (await isEmpty('city')) {

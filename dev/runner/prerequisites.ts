@@ -42,15 +42,11 @@ async function checkPort(port: number): Promise<string | undefined> {
 }
 
 /** One message per missing prerequisite, each with its remedy. */
-export async function findMissingPrerequisites(
-  settings: StackSettings,
-): Promise<string[]> {
+export async function findMissingPrerequisites(settings: StackSettings): Promise<string[]> {
   const messages = await Promise.all([
     checkServerPackages(),
     checkPostgres(settings.adminDatabaseUrl),
-    ...[settings.apiPort, settings.previewPort, settings.smtpPort].map(
-      checkPort,
-    ),
+    ...[settings.apiPort, settings.previewPort, settings.smtpPort].map(checkPort),
   ]);
   return messages.filter(message => message !== undefined);
 }

@@ -52,21 +52,12 @@ export async function startServer(
     ...location,
     name: 'worker',
     executable: getServerExecutable('celery'),
-    args: [
-      '--app=waywell.worker',
-      '--quiet',
-      'worker',
-      '--beat',
-      '--concurrency=2',
-    ],
+    args: ['--app=waywell.worker', '--quiet', 'worker', '--beat', '--concurrency=2'],
   });
   await waitUntilAvailable(`http://127.0.0.1:${settings.apiPort}/health`);
 }
 
-export function buildViteCommand(
-  settings: StackSettings,
-  args: string[],
-): Command {
+export function buildViteCommand(settings: StackSettings, args: string[]): Command {
   return {
     name: 'preview',
     executable: getNodeExecutable('vite'),

@@ -25,10 +25,7 @@ export interface StackSettings {
 }
 
 /** `host` is this computer's network address, for a phone that connects over Wi-Fi. */
-export function getStackSettings(
-  purpose: 'dev' | 'e2e',
-  host?: string,
-): StackSettings {
+export function getStackSettings(purpose: 'dev' | 'e2e', host?: string): StackSettings {
   const portBase = Number(process.env.WAYWELL_PORT_BASE ?? DEFAULT_PORT_BASE);
   const apiPort = purpose === 'e2e' ? portBase + E2E_PORT_OFFSET : portBase;
   const previewPort = apiPort + 1;

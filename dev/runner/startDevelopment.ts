@@ -2,12 +2,7 @@ import {parseArgs} from 'node:util';
 
 import {createDatabase, deleteStackData, populateDatabase} from './database';
 import {startMailServer} from './mailServer';
-import {
-  buildViteCommand,
-  runStack,
-  startServer,
-  waitUntilAvailable,
-} from './stack';
+import {buildViteCommand, runStack, startServer, waitUntilAvailable} from './stack';
 import {getNodeExecutable, getStackSettings} from './stackSettings';
 
 const {values: options} = parseArgs({

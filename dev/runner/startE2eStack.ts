@@ -19,9 +19,7 @@ runStack(settings, writeLine, async processes => {
   await createDatabase(settings);
   startMailServer(settings);
   await Promise.all([
-    processes.run(
-      buildViteCommand(settings, ['build', outputArg, '--logLevel=error']),
-    ),
+    processes.run(buildViteCommand(settings, ['build', outputArg, '--logLevel=error'])),
     populateDatabase(settings, processes).then(() =>
       startServer(settings, processes, ['--workers=2']),
     ),

@@ -27,9 +27,7 @@ function createApiContext(headers: Record<string, string>) {
 }
 
 /** Creates an account through the API, with the code from a real SMTP delivery. */
-export async function createMember(
-  displayName = 'Sam Tester',
-): Promise<Account> {
+export async function createMember(displayName = 'Sam Tester'): Promise<Account> {
   const email = createUniqueEmail();
   const visitorApi = await createApiContext(createClientHeaders());
   const code = await receiveSignInCode(email, () =>
@@ -41,9 +39,7 @@ export async function createMember(
 
   const api = await createApiContext({Authorization: `Bearer ${token}`});
   const profile = await (await api.get('/profile')).json();
-  await expect(
-    await api.put('/profile', {data: {...profile, displayName}}),
-  ).toBeOK();
+  await expect(await api.put('/profile', {data: {...profile, displayName}})).toBeOK();
   return {email, displayName, token, api};
 }
 

@@ -24,9 +24,7 @@ export async function receiveSignInCode(
   requestCode: () => Promise<unknown>,
 ): Promise<string> {
   const readCodes = () =>
-    readMailTo(email).flatMap(
-      mail => mail.text.match(SIGN_IN_CODE_PATTERN) ?? [],
-    );
+    readMailTo(email).flatMap(mail => mail.text.match(SIGN_IN_CODE_PATTERN) ?? []);
   const previousCount = readCodes().length;
   await requestCode();
   await expect.poll(() => readCodes().length).toBeGreaterThan(previousCount);

@@ -22,35 +22,23 @@ let topDegrees = MAX_TOP_DEGREES / 2;
 
 function panView(horizontalDegrees, verticalDegrees) {
   leftDegrees = (((leftDegrees + horizontalDegrees) % 360) + 360) % 360;
-  topDegrees = Math.min(
-    Math.max(topDegrees + verticalDegrees, 0),
-    MAX_TOP_DEGREES,
-  );
+  topDegrees = Math.min(Math.max(topDegrees + verticalDegrees, 0), MAX_TOP_DEGREES);
   const leftPercent = (100 * leftDegrees) / RENDITION_DEGREES.width;
   const topPercent = (100 * topDegrees) / RENDITION_DEGREES.height;
   video.style.translate = `${-leftPercent}% ${-topPercent}%`;
 }
 
-viewport.addEventListener('pointerdown', event =>
-  viewport.setPointerCapture(event.pointerId),
-);
+viewport.addEventListener('pointerdown', event => viewport.setPointerCapture(event.pointerId));
 viewport.addEventListener('pointermove', event => {
   if (viewport.hasPointerCapture(event.pointerId)) {
     const degreesPerPixel = VIEW_DEGREES.width / viewport.clientWidth;
-    panView(
-      -event.movementX * degreesPerPixel,
-      -event.movementY * degreesPerPixel,
-    );
+    panView(-event.movementX * degreesPerPixel, -event.movementY * degreesPerPixel);
   }
 });
 for (const [name, step] of Object.entries(BUTTON_STEPS)) {
-  controls
-    .querySelector(`[name=${name}]`)
-    .addEventListener('click', () => panView(...step));
+  controls.querySelector(`[name=${name}]`).addEventListener('click', () => panView(...step));
 }
-playButton.addEventListener('click', () =>
-  video.paused ? video.play() : video.pause(),
-);
+playButton.addEventListener('click', () => (video.paused ? video.play() : video.pause()));
 video.addEventListener('play', () => (playButton.textContent = 'Pause'));
 video.addEventListener('pause', () => (playButton.textContent = 'Play'));
 video.addEventListener('error', () => {

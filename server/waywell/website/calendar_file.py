@@ -19,4 +19,4 @@ def build_calendar_file(event: EventDetail) -> bytes:
     entry.add("url", event.web_url)
     calendar = Calendar(prodid="-//Waywell//Events//EN", version="2.0")
     calendar.add_component(entry)
-    return calendar.to_ical()
+    return bytes(calendar.to_ical())
