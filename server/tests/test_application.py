@@ -1,3 +1,6 @@
+import json
+from pathlib import Path
+
 import pytest
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
@@ -63,3 +66,8 @@ def test_rollback_discards_after_commit_callback(app):
     db.session.rollback()
     db.session.commit()
     assert calls == []
+
+
+def test_committed_openapi_file_is_current(app):
+    committed_spec = json.loads((Path(__file__).parent.parent / "openapi.json").read_text())
+    assert committed_spec == app.spec, "Run `npm run generate`"
