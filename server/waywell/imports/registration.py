@@ -1,7 +1,7 @@
 from apiflask import APIFlask
 
-from waywell.imports import models  # noqa: F401
+from waywell.imports.commands import places_commands
 
 
 def register_imports(app: APIFlask) -> None:
-    """Add this package's routes, commands and extensions to `app`."""
+    app.cli.add_command(places_commands)

@@ -1,0 +1,1 @@
+"""Reads the CSV export of Acceslibre, the French accessibility register."""

@@ -1,0 +1,76 @@
+"""Reduces rows of our own export to the cells that were edited.
+
+A copied value would otherwise count as a second source, and contradict its origin after that
+origin is corrected.
+"""
+
+from waywell.imports.pipeline.sql import (
+    TEXT_COLUMNS,
+    ImportRun,
+    build_distance,
+    join_columns,
+)
+
+# An id from another Waywell database names an unrelated place here, or none.
+CLEAR_FOREIGN_IDS = f"""
+    UPDATE staged_record AS staged SET exported_place_id = NULL
+    WHERE exported_place_id IS NOT NULL AND (
+        NOT EXISTS (
+            SELECT FROM place
+            WHERE place.id = staged.exported_place_id
+              AND {build_distance("place", "staged")}
+                  <= CASE WHEN place.name = staged.name THEN 1000 ELSE 1 END
+        ) OR EXISTS (
+            SELECT FROM source_record
+            WHERE namespace = :namespace AND source_id = staged.source_id AND NOT is_amendment
+        )
+    )
+"""
+# A cell that this dataset edited before equals the place's value by now, and must stay.
+KEEP_EDITED_TEXT = (
+    "{0} = CASE WHEN staged.{0} <> btrim(coalesce(place.{0}, '')) OR staged.{0} = previous.{0} "
+    "THEN staged.{0} END"
+)
+# Spreadsheet programs round coordinates, so a move of under a metre is not an edit.
+KEEP_EDITED_POSITION = f"""
+    {{0}} = CASE WHEN {build_distance("place", "staged")} > 1
+                   OR {build_distance("previous", "staged")} <= 1 THEN staged.{{0}} END
+"""
+KEEP_EDITED_CELLS = f"""
+    UPDATE staged_record AS staged SET
+        {join_columns(KEEP_EDITED_TEXT, TEXT_COLUMNS)},
+        {join_columns(KEEP_EDITED_POSITION, ("lat", "lon"))},
+        statements = (
+            SELECT coalesce(jsonb_agg(statement), '[]')
+            FROM jsonb_array_elements(staged.statements) AS statement
+            WHERE previous.statements @> jsonb_build_array(statement - 'raw_value') OR NOT EXISTS (
+                SELECT FROM place_criterion AS fact
+                WHERE fact.place_id = place.id
+                  AND fact.criterion_id = statement ->> 'criterion_id'
+                  AND fact.value = statement ->> 'value'
+                  AND coalesce(replace(fact.note, E'\\r', ''), '')
+                      = coalesce(statement ->> 'note', '')
+            )
+        )
+    FROM place
+    LEFT JOIN source_record AS previous
+        ON previous.place_id = place.id AND previous.namespace = :namespace
+       AND previous.is_amendment AND previous.dataset_ids <> '{{}}'
+    WHERE place.id = staged.exported_place_id
+"""
+DELETE_UNEDITED_ROWS = f"""
+    WITH deleted AS (
+        DELETE FROM staged_record
+        WHERE exported_place_id IS NOT NULL
+          AND num_nonnulls({join_columns()}) = 0 AND statements = '[]'
+        RETURNING 1
+    )
+    SELECT count(*) FROM deleted
+"""
+
+
+def reduce_exported_rows(run: ImportRun) -> int:
+    """Return the number of exported rows without an edit, which leave `staged_record`."""
+    run.execute(CLEAR_FOREIGN_IDS)
+    run.execute(KEEP_EDITED_CELLS)
+    return int(run.execute(DELETE_UNEDITED_ROWS).scalar_one())

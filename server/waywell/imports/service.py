@@ -1,0 +1,48 @@
+"""Imports a file of any supported format."""
+
+from pathlib import Path
+
+from sqlalchemy import select
+
+from waywell.database import db
+from waywell.errors import InvalidInputError
+from waywell.imports.models import Dataset
+from waywell.imports.osm.reader import read_osm_file
+from waywell.imports.pipeline.run import ProgressReporter, run_pipeline
+from waywell.imports.records import ImportFileError, RecordStream, clean_text
+from waywell.imports.summary import ImportSummary
+
+MAX_DATASET_NAME_LENGTH = 200
+
+
+def import_file(
+    path: Path,
+    *,
+    dataset_name: str | None = None,
+    dry_run: bool = False,
+    force: bool = False,
+    report_progress: ProgressReporter = lambda _stage, _record_count: None,
+) -> ImportSummary:
+    """Import `path`, whose suffix gives its format, as the dataset's new content.
+
+    The caller commits. With `dry_run`, nothing is written, and the summary reports
+    `exceeds_removal_limit` instead of `RemovalLimitError` being raised.
+    """
+    name = clean_text(dataset_name) or path.name
+    if len(name) > MAX_DATASET_NAME_LENGTH or not name.isprintable():
+        raise InvalidInputError.for_field(
+            "dataset_name", f"Name the dataset in up to {MAX_DATASET_NAME_LENGTH} plain characters."
+        )
+    return run_pipeline(
+        read_file(path), name, dry_run=dry_run, force=force, report_progress=report_progress
+    )
+
+
+def read_file(path: Path) -> RecordStream:
+    if path.suffix.lower() in (".pbf", ".osm"):
+        return read_osm_file(path)
+    raise ImportFileError("Choose a .csv, .xlsx, .osm or .osm.pbf file.")
+
+
+def list_datasets() -> list[Dataset]:
+    return list(db.session.scalars(select(Dataset).order_by(Dataset.imported_at.desc())))
