@@ -1,0 +1,3 @@
+<resources>
+    <color name="background">#111317</color>
+</resources>

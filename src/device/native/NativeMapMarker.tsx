@@ -1,0 +1,43 @@
+import {useEffect, useRef} from 'react';
+import {type MapMarker, Marker} from 'react-native-maps';
+
+import type {MapPin} from '../mapTypes';
+import {getPinImageName} from '../pinImageNames';
+import {PIN_IMAGES} from './pinImages';
+
+const CENTRE_ANCHOR = {x: 0.5, y: 0.5};
+
+interface NativeMapMarkerProps {
+  pin: MapPin;
+  onPress: (pin: MapPin) => void;
+}
+
+export function NativeMapMarker({pin, onPress}: NativeMapMarkerProps) {
+  const markerRef = useRef<MapMarker>(null);
+  const isSelected = pin.kind === 'place' && pin.isSelected;
+
+  // The callout displays the title, also when the selection comes from a card.
+  useEffect(() => {
+    const marker = markerRef.current;
+    if (isSelected) {
+      marker?.showCallout();
+      return () => marker?.hideCallout();
+    }
+  }, [isSelected]);
+
+  return (
+    <Marker
+      ref={markerRef}
+      identifier={pin.id}
+      coordinate={{latitude: pin.lat, longitude: pin.lon}}
+      title={pin.title}
+      accessibilityLabel={pin.title}
+      image={PIN_IMAGES[getPinImageName(pin)]}
+      anchor={CENTRE_ANCHOR}
+      zIndex={isSelected ? 1 : 0}
+      tracksViewChanges={false}
+      stopPropagation
+      onPress={() => onPress(pin)}
+    />
+  );
+}
