@@ -28,8 +28,8 @@ export class ProcessGroup {
   }
 
   /** Starts a long-running `command`. The group stops if it exits. */
-  start(command: Command): void {
-    this.spawnChild(command).on('exit', exitCode =>
+  start(command: Command): ChildProcess {
+    return this.spawnChild(command).on('exit', exitCode =>
       this.stop(1, `${command.name} exited with code ${exitCode}`),
     );
   }

@@ -1,3 +1,4 @@
+import type {ChildProcess} from 'node:child_process';
 import {setTimeout as sleep} from 'node:timers/promises';
 
 import {type Command, ProcessGroup} from './ProcessGroup';
@@ -28,24 +29,24 @@ export async function runStack(
   await start(processes);
 }
 
-/** Starts the web process and the worker, and resolves once the API answers. */
+/** Starts the web process and the worker, and resolves to the former once the API answers. */
 export async function startServer(
   settings: StackSettings,
   processes: ProcessGroup,
-  gunicornArgs: string[],
-): Promise<void> {
+  workerCount: number,
+): Promise<ChildProcess> {
   const location = {
     directory: SERVER_DIRECTORY,
     environment: settings.serverEnvironment,
   };
-  processes.start({
+  const webProcess = processes.start({
     ...location,
     name: 'web',
     executable: getServerExecutable('gunicorn'),
     args: [
       `--bind=${settings.bindAddress}:${settings.apiPort}`,
       '--graceful-timeout=1',
-      ...gunicornArgs,
+      `--workers=${workerCount}`,
     ],
   });
   processes.start({
@@ -55,6 +56,7 @@ export async function startServer(
     args: ['--app=waywell.worker', '--quiet', 'worker', '--beat', '--concurrency=2'],
   });
   await waitUntilAvailable(`http://127.0.0.1:${settings.apiPort}/health`);
+  return webProcess;
 }
 
 export function buildViteCommand(settings: StackSettings, args: string[]): Command {

@@ -1,9 +1,13 @@
+import {watch} from 'node:fs';
+import path from 'node:path';
 import {parseArgs} from 'node:util';
 
 import {createDatabase, deleteStackData, populateDatabase} from './database';
 import {startMailServer} from './mailServer';
 import {buildViteCommand, runStack, startServer, waitUntilAvailable} from './stack';
-import {getNodeExecutable, getStackSettings} from './stackSettings';
+import {SERVER_DIRECTORY, getNodeExecutable, getStackSettings} from './stackSettings';
+
+const RELOADED_FILE_PATTERN = /\.(py|html|css|js)$/;
 
 const {values: options} = parseArgs({
   options: {
@@ -38,7 +42,12 @@ runStack(settings, console.log, async processes => {
       args: ['start', '--no-interactive'],
     });
   }
-  await startServer(settings, processes, ['--workers=1', '--reload']);
+  const webProcess = await startServer(settings, processes, 1);
+  watch(path.join(SERVER_DIRECTORY, 'waywell'), {recursive: true}, (_event, fileName) => {
+    if (fileName && RELOADED_FILE_PATTERN.test(fileName)) {
+      webProcess.kill('SIGHUP');
+    }
+  });
   await waitUntilAvailable(settings.previewUrl);
 
   console.log(`

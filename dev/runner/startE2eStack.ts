@@ -20,9 +20,7 @@ runStack(settings, writeLine, async processes => {
   startMailServer(settings);
   await Promise.all([
     processes.run(buildViteCommand(settings, ['build', outputArg, '--logLevel=error'])),
-    populateDatabase(settings, processes).then(() =>
-      startServer(settings, processes, ['--workers=2']),
-    ),
+    populateDatabase(settings, processes).then(() => startServer(settings, processes, 2)),
   ]);
   // Playwright waits for the preview, so it starts last.
   processes.start(
