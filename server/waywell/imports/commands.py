@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from pathlib import Path
+from typing import BinaryIO
 
 import click
 from flask.cli import AppGroup
@@ -11,6 +12,7 @@ from tqdm import tqdm
 from waywell.cities.geonames import count_cities
 from waywell.database import db
 from waywell.errors import ServiceError
+from waywell.imports.export import build_template_xlsx, generate_export_csv, generate_template_csv
 from waywell.imports.pipeline.run import Stage
 from waywell.imports.service import import_file
 from waywell.imports.summary import (
@@ -65,6 +67,22 @@ def import_places(file: Path, dataset: str | None, dry_run: bool, force: bool) -
     click.echo("\n".join(format_summary(summary)))
     if dry_run:
         click.echo("Dry run: nothing was changed.")
+
+
+@places_commands.command("export")
+@click.argument("file", type=click.File("wb"))
+@click.option("--city", help="Only the places in or near this city.")
+def export_places(file: BinaryIO, city: str | None) -> None:
+    """Write the listed places as a CSV file in the spreadsheet format."""
+    file.writelines(generate_export_csv(city))
+
+
+@places_commands.command("template")
+@click.argument("file", type=click.File("wb"))
+def write_template(file: BinaryIO) -> None:
+    """Write the spreadsheet template, as .xlsx or CSV according to the file name."""
+    is_workbook = file.name.lower().endswith(".xlsx")
+    file.writelines([build_template_xlsx()] if is_workbook else generate_template_csv())
 
 
 def vacuum_tables() -> None:

@@ -17,6 +17,11 @@ class ImportFileError(InvalidInputError):
     default_code = "invalid_file"
 
 
+class PlaceKind(NamedTuple):
+    category: Category
+    subcategory: str | None
+
+
 class Finding(NamedTuple):
     """The outcome of one mapping rule."""
 

@@ -6,10 +6,10 @@ from sqlalchemy import select
 
 from waywell.database import db
 from waywell.errors import InvalidInputError
+from waywell.imports.formats import open_records
 from waywell.imports.models import Dataset
-from waywell.imports.osm.reader import read_osm_file
 from waywell.imports.pipeline.run import ProgressReporter, run_pipeline
-from waywell.imports.records import ImportFileError, RecordStream, clean_text
+from waywell.imports.records import clean_text
 from waywell.imports.summary import ImportSummary
 
 MAX_DATASET_NAME_LENGTH = 200
@@ -33,15 +33,10 @@ def import_file(
         raise InvalidInputError.for_field(
             "dataset_name", f"Name the dataset in up to {MAX_DATASET_NAME_LENGTH} plain characters."
         )
-    return run_pipeline(
-        read_file(path), name, dry_run=dry_run, force=force, report_progress=report_progress
-    )
-
-
-def read_file(path: Path) -> RecordStream:
-    if path.suffix.lower() in (".pbf", ".osm"):
-        return read_osm_file(path)
-    raise ImportFileError("Choose a .csv, .xlsx, .osm or .osm.pbf file.")
+    with open_records(path) as stream:
+        return run_pipeline(
+            stream, name, dry_run=dry_run, force=force, report_progress=report_progress
+        )
 
 
 def list_datasets() -> list[Dataset]:

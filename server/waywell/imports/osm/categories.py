@@ -1,17 +1,11 @@
 """Maps OpenStreetMap feature tags to a category and a plain subcategory label."""
 
 from collections.abc import Mapping
-from typing import NamedTuple
 
+from waywell.imports.records import PlaceKind
 from waywell.places.models import Category
 
 Tags = Mapping[str, str]
-
-
-class PlaceKind(NamedTuple):
-    category: Category
-    subcategory: str
-
 
 # In order of precedence, so a hotel with a restaurant is lodging. `*` is any value.
 CATEGORY_TAGS = (

@@ -21,13 +21,15 @@ def convert_element(
     if reason := find_exclusion(tags):
         return SkippedRecord(reason)
     name = clean_text(tags.get("name"))
-    if name is None and tags.get("amenity") not in UNNAMED_AMENITIES:
+    if name is None and tags.get("amenity") in UNNAMED_AMENITIES:
+        name = kind.subcategory
+    if name is None:
         return SkippedRecord(SkipReason.NO_NAME)
     if position is None:
         return SkippedRecord(SkipReason.NO_POSITION)
     return PlaceRecord(
         source_id=source_id,
-        name=name or kind.subcategory,
+        name=name,
         category=kind.category,
         subcategory=kind.subcategory,
         lat=position[0],

@@ -2,9 +2,10 @@
 
 from sqlalchemy import exists, select
 
+from waywell.bulk_copy import copy_rows
 from waywell.database import db
 from waywell.imports.models import SourceRecord
-from waywell.imports.pipeline.sql import SAME_PLACE_METERS, ImportRun, build_distance, copy_rows
+from waywell.imports.pipeline.sql import SAME_PLACE_METERS, ImportRun, build_distance
 from waywell.places.history import PlaceModeration
 from waywell.places.models import Place
 from waywell.text import normalize_text

@@ -1,6 +1,6 @@
 """Helpers for the pipeline's SQL. Interpolated fragments are constants, never input."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
@@ -37,14 +37,6 @@ class ImportRun:
     def create_table(self, table_name: str, query: str) -> None:
         self.execute(f"CREATE TEMPORARY TABLE {table_name} AS {query}")
         self.execute(f"ANALYZE {table_name}")
-
-
-def copy_rows(table_name: str, rows: Iterable[Sequence[object]]) -> None:
-    connection = db.session.connection().connection.driver_connection
-    assert connection is not None
-    with connection.cursor() as cursor, cursor.copy(f"COPY {table_name} FROM STDIN") as copy:
-        for row in rows:
-            copy.write_row(row)
 
 
 def join_columns(template: str = "{0}", columns: Iterable[str] = DETAIL_COLUMNS) -> str:

@@ -4,7 +4,8 @@ from collections.abc import Callable, Iterable, Iterator
 
 from pydantic_core import to_json
 
-from waywell.imports.pipeline.sql import ImportRun, copy_rows
+from waywell.bulk_copy import copy_rows
+from waywell.imports.pipeline.sql import ImportRun
 from waywell.imports.records import (
     PlaceRecord,
     ReaderItem,

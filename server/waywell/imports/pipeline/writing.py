@@ -5,9 +5,10 @@ from functools import cache
 
 from sqlalchemy import text
 
+from waywell.bulk_copy import copy_rows
 from waywell.cities.near_city import load_near_city_index
 from waywell.database import db
-from waywell.imports.pipeline.sql import DETAIL_COLUMNS, ImportRun, copy_rows, join_columns
+from waywell.imports.pipeline.sql import DETAIL_COLUMNS, ImportRun, join_columns
 from waywell.places.derived import build_search_text, find_time_zone, refresh_search_words
 
 BATCH_SIZE = 20_000

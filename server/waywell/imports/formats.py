@@ -1,0 +1,35 @@
+"""Chooses the reader for a file, by its suffix and header."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from pathlib import Path
+
+from waywell.imports.acceslibre.reader import is_acceslibre_header, read_acceslibre
+from waywell.imports.osm.reader import read_osm_file
+from waywell.imports.records import ImportFileError, RecordStream
+from waywell.imports.spreadsheet.columns import COLUMNS_BY_HEADING, fold_heading
+from waywell.imports.spreadsheet.reader import read_spreadsheet
+from waywell.imports.tables import open_csv, open_xlsx
+
+OSM_SUFFIXES = (".pbf", ".osm")
+TABLE_OPENERS = {".csv": open_csv, ".tsv": open_csv, ".txt": open_csv, ".xlsx": open_xlsx}
+
+
+@contextmanager
+def open_records(path: Path) -> Iterator[RecordStream]:
+    suffix = path.suffix.lower()
+    if suffix not in (*OSM_SUFFIXES, *TABLE_OPENERS):
+        raise ImportFileError("Choose a .csv, .xlsx, .osm or .osm.pbf file.")
+    if path.stat().st_size == 0:
+        raise ImportFileError("This file is empty.")
+    if suffix in OSM_SUFFIXES:
+        yield read_osm_file(path)
+        return
+    with TABLE_OPENERS[suffix](path, count_known_headings) as table:
+        read_table = read_acceslibre if is_acceslibre_header(table.header) else read_spreadsheet
+        yield read_table(table)
+
+
+def count_known_headings(cells: list[str]) -> int:
+    """Acceslibre shares `id`, `name`, `latitude` and `longitude` with the spreadsheet format."""
+    return len(COLUMNS_BY_HEADING.keys() & map(fold_heading, cells))
