@@ -11,6 +11,9 @@ import {createQueryClient, useRefetchTriggers} from '@/api/queryClient';
 import {type AtomStore, createAtomStore} from '@/atoms/createPersistedAtom';
 import {ErrorBoundary} from '@/components/ErrorBoundary';
 import {DeviceContext, type DeviceServices} from '@/device';
+import {connectOfflineCache} from '@/offline/connectOfflineCache';
+import {SessionProvider} from '@/session/SessionProvider';
+import {type Session, createSession} from '@/session/createSession';
 import {createPaperTheme} from '@/theme/libraryThemes';
 import {useIsDarkTheme} from '@/theme/useColors';
 
@@ -19,15 +22,18 @@ export interface AppServices {
   apiClient: ApiClient;
   queryClient: QueryClient;
   atomStore: AtomStore;
+  session: Session;
 }
 
 export function createAppServices(device: DeviceServices): AppServices {
-  return {
+  const services = {
     device,
     apiClient: createApiClient(device),
     queryClient: createQueryClient(),
     atomStore: createAtomStore(device.storage),
   };
+  connectOfflineCache(services.queryClient, device.storage);
+  return {...services, session: createSession(services)};
 }
 
 export function AppProviders({services, children}: {services: AppServices; children: ReactNode}) {
@@ -44,7 +50,9 @@ export function AppProviders({services, children}: {services: AppServices; child
               <SafeAreaProvider>
                 <KeyboardProvider>
                   <PaperProvider theme={paperTheme}>
-                    <ErrorBoundary>{children}</ErrorBoundary>
+                    <ErrorBoundary>
+                      <SessionProvider session={services.session}>{children}</SessionProvider>
+                    </ErrorBoundary>
                   </PaperProvider>
                 </KeyboardProvider>
               </SafeAreaProvider>

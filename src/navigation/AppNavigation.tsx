@@ -13,6 +13,7 @@ import {MainTabs} from './MainTabs';
 import {correctionScreens} from './correctionRoutes';
 import {eventScreens} from './eventRoutes';
 import {memberScreens} from './memberRoutes';
+import {navigationRef} from './navigationRef';
 import {placeScreens} from './placeRoutes';
 import {type RootParams, Stack} from './routes';
 import {searchScreens} from './searchRoutes';
@@ -28,7 +29,7 @@ export function AppNavigation(props: AppNavigationProps) {
   const isMotionReduced = useReducedMotion();
 
   return (
-    <NavigationContainer theme={theme} {...props}>
+    <NavigationContainer ref={navigationRef} theme={theme} {...props}>
       <Stack.Navigator
         initialRouteName="Tabs"
         screenOptions={{headerShown: false, animation: isMotionReduced ? 'none' : 'default'}}>

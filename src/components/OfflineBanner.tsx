@@ -1,0 +1,42 @@
+import dayjs from 'dayjs';
+
+import {useIsOnline} from '@/hooks/useIsOnline';
+import {OFFLINE_MESSAGE} from '@/offline/useRequireOnline';
+
+import {Notice} from './Notice';
+
+interface OfflineBannerProps {
+  /** Epoch milliseconds of the data on screen, such as `query.dataUpdatedAt`; 0 for none. */
+  fetchedAt?: number;
+  /** A refresh failed, so the data is old although the device is online. */
+  isStale?: boolean;
+  onRetry?: () => void;
+  className?: string;
+}
+
+function formatFetchTime(fetchedAt: number): string {
+  const time = dayjs(fetchedAt);
+  return time.format(time.isSame(dayjs(), 'day') ? 'HH:mm' : 'D MMM YYYY, HH:mm');
+}
+
+/** Renders nothing while the device is online and the data is fresh. */
+export function OfflineBanner({fetchedAt = 0, isStale, onRetry, className}: OfflineBannerProps) {
+  const isOnline = useIsOnline();
+  if (isOnline && !(isStale && fetchedAt > 0)) {
+    return null;
+  }
+  const lines = [
+    !isOnline && OFFLINE_MESSAGE,
+    fetchedAt > 0 && `Showing saved data from ${formatFetchTime(fetchedAt)}`,
+  ];
+  return (
+    <Notice
+      tone="warning"
+      icon="cloud-off-outline"
+      message={lines.filter(Boolean).join('\n')}
+      action={isOnline && onRetry ? {label: 'Try again', onPress: () => onRetry()} : undefined}
+      isAnnounced
+      className={className}
+    />
+  );
+}

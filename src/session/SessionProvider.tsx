@@ -1,0 +1,34 @@
+import {useQuery} from '@tanstack/react-query';
+import {useAtomValue, useStore} from 'jotai';
+import {type ReactNode, createContext, useContext, useEffect} from 'react';
+
+import {useApiClient} from '@/api/apiClient';
+import {createProfileQuery, createSavedItemsQuery} from '@/api/memberQueries';
+
+import type {Session} from './createSession';
+import {hasTokenAtom} from './sessionAtoms';
+
+const SessionContext = createContext<Session | null>(null);
+
+export function useSessionActions(): Session {
+  const session = useContext(SessionContext);
+  if (session === null) {
+    throw new Error('useSessionActions must be called inside SessionProvider.');
+  }
+  return session;
+}
+
+/** Restores the session, and keeps a member's profile and saved items fresh on the device. */
+export function SessionProvider({session, children}: {session: Session; children: ReactNode}) {
+  const client = useApiClient();
+  const store = useStore();
+  const enabled = useAtomValue(hasTokenAtom) === true;
+
+  useEffect(() => {
+    void session.restore();
+  }, [session]);
+  useQuery({...createProfileQuery(client, store), enabled, notifyOnChangeProps: []});
+  useQuery({...createSavedItemsQuery(client, store), enabled, notifyOnChangeProps: []});
+
+  return <SessionContext value={session}>{children}</SessionContext>;
+}
