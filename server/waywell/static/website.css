@@ -20,7 +20,11 @@
 .site-header :focus-visible {
   outline-color: var(--on-hero);
 }
-.site-header nav a {
+.site-header nav {
+  margin-left: auto;
+}
+.site-header nav a,
+.site-header__app {
   display: inline-flex;
   align-items: center;
   gap: 0.375rem;
@@ -42,6 +46,17 @@
 .site-footer {
   padding-block: 1.5rem;
   background: var(--muted);
+}
+
+@media (max-width: 38rem) {
+  .site-header nav {
+    order: 1;
+    width: 100%;
+    margin-left: -0.75rem;
+  }
+  .site-header__app {
+    margin-left: auto;
+  }
 }
 
 /* Home and search */

@@ -1,5 +1,5 @@
 {% extends "base.html" %}
-{% from "macros/components.html" import icon, wordmark %}
+{% from "macros/components.html" import wordmark %}
 
 {% block head %}
   <link rel="stylesheet" href="{{ url_for('static', filename='website.css') }}">
@@ -12,7 +12,7 @@
 
 {% block header %}
   <header class="site-header">
-    <div class="page row row--spread">
+    <div class="page row">
       {{ wordmark(url_for("website.show_search")) }}
       <nav class="row gap-xs" aria-label="Main">
         {% for name, label, endpoint in [
@@ -22,8 +22,8 @@
         ] %}
           <a href="{{ url_for(endpoint) }}"{{ ' aria-current="true"'|safe if name == section }}>{{ label }}</a>
         {% endfor %}
-        <a class="site-header__app" href="waywell://{{ app_path }}">{{ icon("cellphone") }}Open in the app</a>
       </nav>
+      <a class="site-header__app" href="waywell://{{ app_path }}">Open in the app</a>
     </div>
   </header>
 {% endblock %}
