@@ -51,7 +51,7 @@ const TEST_FILES = ['*.test.ts', '*.test.tsx'];
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['/android', '/ios', '/server', '/dist', '/src/api/generated'],
+  ignorePatterns: ['/android', '/ios', '/server/.venv', '/.dev', '/dist', '/src/api/generated'],
   rules: {
     'react-hooks/exhaustive-deps': 'error',
     'no-restricted-syntax': ['error', FUNCTION_STYLE],
@@ -93,7 +93,7 @@ module.exports = {
         'no-restricted-syntax': ['error', {selector: 'Program', message: WEB_BRANCH.message}],
       },
     },
-    {files: ['dev/**', 'e2e/**', 'scripts/**'], env: {browser: true, node: true}},
+    {files: ['dev/**', 'e2e/**', 'scripts/**', 'server/**'], env: {browser: true, node: true}},
     {files: ['dev/testing/**'], env: {jest: true}},
   ],
 };

@@ -1,6 +1,6 @@
-import {FlashList, type FlashListProps} from '@shopify/flash-list';
+import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
 import type {InfiniteData, UseInfiniteQueryResult} from '@tanstack/react-query';
-import {type ReactElement, useMemo, useState} from 'react';
+import {type ReactElement, type Ref, useMemo, useState} from 'react';
 import {View} from 'react-native';
 
 import {getErrorMessage} from '@/api/errors';
@@ -14,6 +14,7 @@ import {Notice} from './Notice';
 
 interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   query: UseInfiniteQueryResult<InfiniteData<{items: Item[]}>, unknown>;
+  ref?: Ref<FlashListRef<Item>>;
   emptyState: ReactElement;
   errorTitle?: string;
   /** `page` suits a grid; `reading` suits one column. */

@@ -3,9 +3,11 @@ import {
   type LinkingOptions,
   NavigationContainer,
 } from '@react-navigation/native';
+import {useAtomValue} from 'jotai';
 import {useMemo} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 
+import {isOnboardedAtom} from '@/atoms/onboardingAtom';
 import {createNavigationTheme} from '@/theme/libraryThemes';
 import {useIsDarkTheme} from '@/theme/useColors';
 
@@ -27,11 +29,12 @@ export function AppNavigation(props: AppNavigationProps) {
   const isDark = useIsDarkTheme();
   const theme = useMemo(() => createNavigationTheme(isDark), [isDark]);
   const isMotionReduced = useReducedMotion();
+  const isOnboarded = useAtomValue(isOnboardedAtom);
 
   return (
     <NavigationContainer ref={navigationRef} theme={theme} {...props}>
       <Stack.Navigator
-        initialRouteName="Tabs"
+        initialRouteName={isOnboarded ? 'Tabs' : 'Onboarding'}
         screenOptions={{headerShown: false, animation: isMotionReduced ? 'none' : 'default'}}>
         <Stack.Screen name="Tabs" component={MainTabs} />
         {searchScreens}

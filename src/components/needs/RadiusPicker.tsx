@@ -2,7 +2,10 @@ import {RADII_KM, type RadiusKm} from '@/atoms/filtersAtom';
 
 import {ChipGroup} from '../ChipGroup';
 
-const RADIUS_OPTIONS = RADII_KM.map(radiusKm => ({value: radiusKm, label: `${radiusKm} km`}));
+export const RADIUS_OPTIONS = RADII_KM.map(radiusKm => ({
+  value: radiusKm,
+  label: `${radiusKm} km`,
+}));
 
 interface RadiusPickerProps {
   value: RadiusKm;

@@ -1,5 +1,26 @@
+import {View} from 'react-native';
+import {ScrollView} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
 import {Screen} from '@/components/Screen';
 
+import {CategoryTiles} from './CategoryTiles';
+import {HomeHero} from './HomeHero';
+
 export function HomeScreen() {
-  return <Screen title="Waywell">{null}</Screen>;
+  const {top, left, right} = useSafeAreaInsets();
+  return (
+    <Screen header={<View className="bg-hero-start" style={{height: top}} />} isFullBleed>
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <HomeHero />
+        <View
+          className="-mt-5 rounded-t-2xl bg-background"
+          style={{paddingLeft: left, paddingRight: right}}>
+          <View className="w-full max-w-page gap-6 self-center px-5 pb-8 pt-4">
+            <CategoryTiles />
+          </View>
+        </View>
+      </ScrollView>
+    </Screen>
+  );
 }

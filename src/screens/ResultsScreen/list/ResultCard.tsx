@@ -1,0 +1,13 @@
+import {memo} from 'react';
+
+import type {PlaceSummary} from '@/api/generated';
+import {PlaceCard} from '@/components/places/PlaceCard';
+
+interface ResultCardProps {
+  place: PlaceSummary;
+  onOpen: (place: PlaceSummary) => void;
+}
+
+export const ResultCard = memo(function ResultCard({place, onOpen}: ResultCardProps) {
+  return <PlaceCard place={place} onPress={() => onOpen(place)} />;
+});

@@ -1,0 +1,46 @@
+import type {FlashListRef, ListRenderItem} from '@shopify/flash-list';
+import {useCallback, useEffect, useRef} from 'react';
+import {View} from 'react-native';
+
+import type {PlaceSummary} from '@/api/generated';
+import {PagedList} from '@/components/PagedList';
+
+import {SEARCH_FAILED_MESSAGE} from '../resultsText';
+import type {PlaceSearchState} from '../usePlaceSearch';
+import {NoResults} from './NoResults';
+import {ResultCard} from './ResultCard';
+import {ResultsSummary} from './ResultsSummary';
+
+interface ResultsListProps {
+  search: PlaceSearchState;
+  onOpenPlace: (place: PlaceSummary) => void;
+  onChangeLocation: () => void;
+}
+
+export function ResultsList({search, onOpenPlace, onChangeLocation}: ResultsListProps) {
+  const listRef = useRef<FlashListRef<PlaceSummary>>(null);
+  const {query, request} = search;
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [request]);
+
+  const renderItem = useCallback<ListRenderItem<PlaceSummary>>(
+    ({item}) => <ResultCard place={item} onOpen={onOpenPlace} />,
+    [onOpenPlace],
+  );
+
+  return (
+    // The previous results are dimmed, since their scores are for the previous needs.
+    <View className="flex-1" style={{opacity: query.isPlaceholderData ? 0.6 : 1}}>
+      <PagedList
+        ref={listRef}
+        query={query}
+        renderItem={renderItem}
+        errorTitle={SEARCH_FAILED_MESSAGE}
+        ListHeaderComponent={<ResultsSummary search={search} onChangeLocation={onChangeLocation} />}
+        emptyState={<NoResults search={search} onChangeLocation={onChangeLocation} />}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import {View} from 'react-native';
+
+import {Button} from '@/components/Button';
+import {ScreenTitle} from '@/components/ScreenTitle';
+import {Text} from '@/components/Text';
+
+import {SearchNotices} from '../SearchNotices';
+import {formatResultCount, formatResultsOrder, formatResultsTitle} from '../resultsText';
+import type {PlaceSearchState} from '../usePlaceSearch';
+
+interface ResultsSummaryProps {
+  search: PlaceSearchState;
+  onChangeLocation: () => void;
+}
+
+export function ResultsSummary({search, onChangeLocation}: ResultsSummaryProps) {
+  const resultCount = formatResultCount(search);
+  const isEmpty = search.query.data?.pages[0]?.items.length === 0;
+  return (
+    <View className="px-5 pt-1.5">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <ScreenTitle variant="heading" className="shrink">
+          {formatResultsTitle(search)}
+        </ScreenTitle>
+        <Button
+          label="Change"
+          accessibleLabel="Change location"
+          variant="text"
+          size="compact"
+          className="-mx-2"
+          onPress={onChangeLocation}
+        />
+      </View>
+      {resultCount === null && !search.query.isError && (
+        <Text variant="small" className="-mt-1.5">
+          Searching…
+        </Text>
+      )}
+      {resultCount !== null && !isEmpty && (
+        <Text
+          variant="small"
+          className="-mt-1.5">{`${resultCount} · ${formatResultsOrder(search)}`}</Text>
+      )}
+      {search.area && !isEmpty && (
+        <Text variant="small">Distances are from the centre of the area.</Text>
+      )}
+      <SearchNotices search={search} />
+    </View>
+  );
+}

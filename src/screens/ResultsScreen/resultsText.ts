@@ -1,0 +1,37 @@
+import {CATEGORIES} from '@/utils/categories';
+import {formatCount} from '@/utils/format';
+
+import type {PlaceSearchState} from './usePlaceSearch';
+
+export const NO_MATCH_MESSAGE = 'No place matches your criteria';
+export const SEARCH_FAILED_MESSAGE = 'Search unavailable, try again';
+
+export function formatResultsTitle({category, area, origin}: PlaceSearchState): string {
+  const subject = category ? CATEGORIES[category].label : 'Places';
+  if (area) {
+    return `${subject} in this area`;
+  }
+  return origin?.city ? `${subject} in ${origin.city.name}` : `${subject} near you`;
+}
+
+/** "3 places" or "More than 100 places"; null until the current search has an answer. */
+export function formatResultCount({query}: PlaceSearchState): string | null {
+  if (!query.data || query.isPlaceholderData) {
+    return null;
+  }
+  const placeCount = query.data.pages.reduce((sum, page) => sum + page.items.length, 0);
+  return `${query.hasNextPage ? 'More than ' : ''}${formatCount(placeCount, 'place')}`;
+}
+
+export function formatResultsOrder({filters}: PlaceSearchState): string {
+  return `certified first, then ${filters.criteriaIds.length > 0 ? 'best match' : 'nearest'}`;
+}
+
+export function formatAnnouncement(search: PlaceSearchState): string | null {
+  const resultCount = formatResultCount(search);
+  const firstPage = search.query.data?.pages[0];
+  if (resultCount === null || !firstPage) {
+    return null;
+  }
+  return firstPage.items.length === 0 ? NO_MATCH_MESSAGE : `${resultCount} found`;
+}
