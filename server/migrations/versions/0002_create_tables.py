@@ -246,6 +246,105 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "correction",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "value", "closure", "new_place", name="correctionkind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                name="correctionstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("author_id", sa.BigInteger(), nullable=True),
+        sa.Column("place_id", sa.BigInteger(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("criterion_id", sa.Text(), nullable=True),
+        sa.Column(
+            "value",
+            sa.Enum("yes", "no", "unknown", name="criterionvalue", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "lodging",
+                "food_drink",
+                "outing",
+                "transport",
+                "shop",
+                "service",
+                name="category",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("city", sa.Text(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lon", sa.Double(), nullable=True),
+        sa.Column("is_position_approximate", sa.Boolean(), nullable=False),
+        sa.Column("decided_by_id", sa.BigInteger(), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "(kind = 'new_place') = (num_nulls(name, category, lat, lon) = 0)",
+            name=op.f("ck_correction_new_place"),
+        ),
+        sa.CheckConstraint(
+            "(kind = 'value') = (num_nulls(criterion_id, value) = 0)",
+            name=op.f("ck_correction_value"),
+        ),
+        sa.CheckConstraint(
+            "kind = 'new_place' OR place_id IS NOT NULL", name=op.f("ck_correction_place")
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["account.id"], name=op.f("fk_correction_author_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["criterion_id"], ["criterion.id"], name=op.f("fk_correction_criterion_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["decided_by_id"],
+            ["account.id"],
+            name=op.f("fk_correction_decided_by_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["place.id"], name=op.f("fk_correction_place_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_correction")),
+    )
+    with op.batch_alter_table("correction", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_correction_author_id_id"), ["author_id", "id"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_correction_decided_by_id"), ["decided_by_id"], unique=False
+        )
+        batch_op.create_index(
+            "ix_correction_pending",
+            ["id"],
+            unique=False,
+            postgresql_where=sa.text("status = 'pending'"),
+        )
+        batch_op.create_index(batch_op.f("ix_correction_place_id"), ["place_id"], unique=False)
+
+    op.create_table(
         "media",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("owner_id", sa.BigInteger(), nullable=True),
@@ -851,6 +950,13 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_media_owner_id"))
 
     op.drop_table("media")
+    with op.batch_alter_table("correction", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_correction_place_id"))
+        batch_op.drop_index("ix_correction_pending", postgresql_where=sa.text("status = 'pending'"))
+        batch_op.drop_index(batch_op.f("ix_correction_decided_by_id"))
+        batch_op.drop_index(batch_op.f("ix_correction_author_id_id"))
+
+    op.drop_table("correction")
     op.drop_table("certified_difference")
     op.drop_table("accessibility_profile")
     with op.batch_alter_table("sign_in_code", schema=None) as batch_op:

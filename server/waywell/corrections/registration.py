@@ -1,5 +1,7 @@
 from apiflask import APIFlask
 
+from waywell.corrections.routes import blueprint
+
 
 def register_corrections(app: APIFlask) -> None:
-    """Add this package's routes, commands and extensions to `app`."""
+    app.register_blueprint(blueprint)

@@ -4,15 +4,16 @@ import re
 from collections.abc import Callable
 from typing import TypeVar
 
-from waywell.imports.records import RowProblem
+from waywell.imports.records import RowProblem, clean_text
 
 Value = TypeVar("Value")
 
 # What databases and statistics programs write for an empty cell.
 NULL_MARKERS = {"null", "\\n", "na", "n/a", "#n/a", "nan", "none", "-", "–", "—"}
-FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r", "'")
-CONTROL_CHARACTERS = re.compile(r"[\x00-\x08\x0b-\x1f\ufffd]")
+FORMULA_PREFIXES = ("=", "+", "-", "@", "'")
+CONTROL_CHARACTERS = re.compile(r"[\x00-\x1f\ufffd]")
 DECIMAL_NUMBER = re.compile(r"[+-]?([0-9]+\.?[0-9]*|\.[0-9]+)(e[+-]?[0-9]+)?", re.IGNORECASE)
+WHOLE_NUMBER_SUFFIX = re.compile(r"^([0-9]+)\.0$")
 MAX_TEXT_LENGTH = 255
 MAX_NOTE_LENGTH = 5000
 MAX_QUOTED_LENGTH = 40
@@ -71,19 +72,16 @@ def needs_escape(text: str) -> bool:
 
 def escape_text(text: str | None) -> str:
     """Prefix an apostrophe to text that would be run as a formula or read as an empty cell."""
-    if not text:
-        return ""
-    return f"'{text}" if needs_escape(text) else text
+    line = clean_text(text) or ""
+    return f"'{line}" if needs_escape(line) else line
 
 
 def parse_text(cell: str, max_length: int = MAX_TEXT_LENGTH) -> str | None:
-    text = cell.strip()
-    if not text or text.lower() in NULL_MARKERS:
+    text = clean_text(cell)
+    if text is None or text.lower() in NULL_MARKERS:
         return None
-    if not text.isprintable() or "\ufffd" in text:
-        text = text.replace("\r\n", "\n").replace("\r", "\n")
-        if CONTROL_CHARACTERS.search(text):
-            raise CellError("It has a character that cannot be read. Type the text again.")
+    if CONTROL_CHARACTERS.search(text):
+        raise CellError("It has a character that cannot be read. Type the text again.")
     if text[0] == "'" and needs_escape(text[1:]):
         text = text[1:]
     if len(text) > max_length:
@@ -93,6 +91,12 @@ def parse_text(cell: str, max_length: int = MAX_TEXT_LENGTH) -> str | None:
 
 def parse_long_text(cell: str) -> str | None:
     return parse_text(cell, MAX_NOTE_LENGTH)
+
+
+def parse_code(cell: str) -> str | None:
+    """Read an id or a postal code, which a data tool may have rewritten from 1000 to `1000.0`."""
+    text = parse_text(cell)
+    return text and WHOLE_NUMBER_SUFFIX.sub(r"\1", text)
 
 
 def parse_required_text(cell: str) -> str:

@@ -3,7 +3,7 @@
 from waywell.imports.acceslibre.activities import find_place_kind, infer_place_kind
 from waywell.imports.acceslibre.answers import Answers
 from waywell.imports.acceslibre.rules import build_statements
-from waywell.imports.cells import RowReader, parse_required_text, parse_text
+from waywell.imports.cells import RowReader, parse_code, parse_required_text, parse_text
 from waywell.imports.records import (
     InvalidRow,
     PlaceRecord,
@@ -11,7 +11,6 @@ from waywell.imports.records import (
     RecordStream,
     SkippedRecord,
     SkipReason,
-    clean_text,
 )
 from waywell.imports.spreadsheet.columns import fold_heading, index_columns
 from waywell.imports.tables import Table
@@ -48,10 +47,10 @@ def convert_row(row: RowReader, indexes: dict[str, int]) -> ReaderItem:
         return SkippedRecord(SkipReason.UNMAPPED, activity)
 
     source_id = row.read(indexes["id"], parse_required_text)
-    name = clean_text(row.read(indexes["name"], parse_required_text))
+    name = row.read(indexes["name"], parse_required_text)
     position = row.read_position(indexes["latitude"], indexes["longitude"])
     number, street, locality, city, postal_code = (
-        clean_text(row.read(indexes.get(column), parse_text)) for column in ADDRESS_COLUMNS
+        row.read(indexes.get(column), parse_code) for column in ADDRESS_COLUMNS
     )
     if source_id is None or name is None or position is None or row.problems:
         return InvalidRow(row.problems, source_id)
@@ -60,7 +59,7 @@ def convert_row(row: RowReader, indexes: dict[str, int]) -> ReaderItem:
     answers = Answers(
         dict(zip(row.header, row.cells, strict=True)), is_lodging=kind.category == Category.LODGING
     )
-    street_line = clean_text(f"{strip_decimal(number)} {street}") if street else None
+    street_line = f"{number} {street}" if number and street else street
     return PlaceRecord(
         source_id,
         name,
@@ -69,12 +68,7 @@ def convert_row(row: RowReader, indexes: dict[str, int]) -> ReaderItem:
         subcategory=kind.subcategory,
         address=", ".join(filter(None, (street_line, locality))) or None,
         city=city,
-        postal_code=strip_decimal(postal_code).zfill(POSTAL_CODE_LENGTH) if postal_code else None,
+        postal_code=postal_code.zfill(POSTAL_CODE_LENGTH) if postal_code else None,
         statements=build_statements(answers),
         row_number=row.row_number,
     )
-
-
-def strip_decimal(text: str | None) -> str:
-    """One of the exports passes through pandas, which writes 1000 as `1000.0`."""
-    return (text or "").removesuffix(".0")

@@ -11,6 +11,8 @@ from waywell.imports.pipeline.sql import (
     join_columns,
 )
 
+# Collapses white space as the reader does.
+CLEAN_TEXT = r"btrim(regexp_replace(coalesce({0}, ''), '[\s\u00a0\u2000-\u200a\u202f]+', ' ', 'g'))"
 # An id from another Waywell database names an unrelated place here, or none.
 CLEAR_FOREIGN_IDS = f"""
     UPDATE staged_record AS staged SET exported_place_id = NULL
@@ -27,10 +29,10 @@ CLEAR_FOREIGN_IDS = f"""
     )
 """
 # A cell that this dataset edited before equals the place's value by now, and must stay.
-KEEP_EDITED_TEXT = (
-    "{0} = CASE WHEN staged.{0} <> btrim(coalesce(place.{0}, '')) OR staged.{0} = previous.{0} "
-    "THEN staged.{0} END"
-)
+KEEP_EDITED_TEXT = f"""
+    {{0}} = CASE WHEN staged.{{0}} <> {CLEAN_TEXT.format("place.{0}")}
+                   OR staged.{{0}} = previous.{{0}} THEN staged.{{0}} END
+"""
 # Spreadsheet programs round coordinates, so a move of under a metre is not an edit.
 KEEP_EDITED_POSITION = f"""
     {{0}} = CASE WHEN {build_distance("place", "staged")} > 1
@@ -48,8 +50,7 @@ KEEP_EDITED_CELLS = f"""
                 WHERE fact.place_id = place.id
                   AND fact.criterion_id = statement ->> 'criterion_id'
                   AND fact.value = statement ->> 'value'
-                  AND coalesce(replace(fact.note, E'\\r', ''), '')
-                      = coalesce(statement ->> 'note', '')
+                  AND {CLEAN_TEXT.format("fact.note")} = coalesce(statement ->> 'note', '')
             )
         )
     FROM place

@@ -6,6 +6,7 @@ from functools import lru_cache
 from waywell.imports.cells import (
     CellError,
     RowReader,
+    parse_code,
     parse_long_text,
     parse_required_text,
     parse_text,
@@ -65,7 +66,7 @@ class RowConverter:
         row, indexes = RowReader(row_number, cells, self.header), self.indexes
         if not row.check_width():
             return InvalidRow(row.problems, None)
-        source_id = row.read(indexes.get("id"), parse_text)
+        source_id = row.read(indexes.get("id"), parse_code)
         name = row.read(indexes["name"], parse_required_text)
         category = row.read(indexes["category"], parse_category)
         position = row.read_position(indexes["lat"], indexes["lon"])
@@ -81,7 +82,7 @@ class RowConverter:
             subcategory=row.read(indexes.get("subcategory"), parse_text),
             address=row.read(indexes.get("address"), parse_long_text),
             city=row.read(indexes.get("city"), parse_text),
-            postal_code=row.read(indexes.get("postal_code"), parse_text),
+            postal_code=row.read(indexes.get("postal_code"), parse_code),
             opening_hours=row.read(indexes.get("opening_hours"), parse_long_text),
             statements=self.read_statements(row),
             row_number=row_number,

@@ -1,0 +1,149 @@
+"""The moderation queue of suggestions. Approval applies a suggestion to its place."""
+
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload
+
+from waywell.accounts.models import User
+from waywell.corrections.models import Correction, CorrectionKind, CorrectionStatus
+from waywell.corrections.schemas import (
+    CorrectionApproval,
+    CorrectionDetail,
+    PendingCorrection,
+    PendingCorrectionPage,
+    PlacePosition,
+)
+from waywell.corrections.service import publish_correction_change
+from waywell.database import db
+from waywell.errors import ConflictError, InvalidInputError
+from waywell.geography import build_circle_condition
+from waywell.id_pagination import fetch_page_by_id
+from waywell.imports.pipeline.sql import SAME_PLACE_METERS
+from waywell.moderation.decisions import record_decision
+from waywell.pagination import PageQuery
+from waywell.places import editing
+from waywell.places.criteria import CriterionValue
+from waywell.places.models import FactSource, Place, PlaceStatus
+from waywell.text import normalize_text
+
+
+def list_pending_corrections(query: PageQuery) -> PendingCorrectionPage:
+    """List pending corrections, longest waiting first."""
+    relationships = (Correction.author, Correction.place, Correction.current_fact)
+    statement = (
+        select(Correction)
+        .options(*map(joinedload, relationships))
+        .where(Correction.status == CorrectionStatus.PENDING)
+    )
+    corrections, next_cursor = fetch_page_by_id(statement, Correction.id, query)
+    return PendingCorrectionPage(
+        items=[build_pending_correction(correction) for correction in corrections],
+        next_cursor=next_cursor,
+    )
+
+
+def build_pending_correction(correction: Correction) -> PendingCorrection:
+    place, fact = correction.place, correction.current_fact
+    detail = dict(CorrectionDetail.model_validate(correction))
+    if place:
+        detail |= {"category": place.category, "address": place.address, "city": place.city}
+    return PendingCorrection(
+        **detail,
+        author_name=correction.author.display_name if correction.author else None,
+        is_certified=place is not None and place.certified,
+        current_value=fact.value if fact else CriterionValue.UNKNOWN,
+        current_note=fact.note if fact else None,
+        position=get_exact_position(correction),
+    )
+
+
+def get_exact_position(correction: Correction) -> PlacePosition | None:
+    if correction.lat is None or correction.is_position_approximate:
+        return None
+    return PlacePosition.model_validate(correction)
+
+
+def approve_correction(
+    correction_id: int, moderator: User, approval: CorrectionApproval
+) -> Correction:
+    correction = decide_correction(correction_id, moderator, CorrectionStatus.APPROVED)
+    if correction.place_id is None:
+        correction.place = create_suggested_place(correction, moderator, approval.position)
+        db.session.flush()
+        return correction
+
+    place = editing.lock_place(correction.place_id)
+    if place.certified and not approval.is_certified_confirmed:
+        raise ConflictError(
+            "This place is certified, so Waywell vouches for what it says. Check this first.",
+            code="certified_place",
+        )
+    if correction.kind == CorrectionKind.CLOSURE:
+        editing.close_place(place.id, author=moderator, source=FactSource.MEMBER)
+    else:
+        assert correction.criterion_id and correction.value
+        editing.set_criterion_value(
+            place.id,
+            correction.criterion_id,
+            correction.value,
+            correction.note,
+            author=moderator,
+            source=FactSource.MEMBER,
+        )
+    return correction
+
+
+def reject_correction(correction_id: int, moderator: User, reason: str) -> Correction:
+    return decide_correction(correction_id, moderator, CorrectionStatus.REJECTED, reason)
+
+
+def decide_correction(
+    correction_id: int, moderator: User, status: CorrectionStatus, reject_reason: str | None = None
+) -> Correction:
+    correction = record_decision(
+        Correction,
+        correction_id,
+        moderator,
+        expected_status=CorrectionStatus.PENDING,
+        new_status=status,
+        reject_reason=reject_reason,
+    )
+    publish_correction_change(correction)
+    return correction
+
+
+def create_suggested_place(
+    correction: Correction, moderator: User, corrected_position: PlacePosition | None
+) -> Place:
+    """A city's centre is never used as the position: directions would lead to the wrong door."""
+    position = corrected_position or get_exact_position(correction)
+    if position is None:
+        raise InvalidInputError.for_field("position", "Give the position of this address.")
+    assert correction.name and correction.category
+    details = editing.PlaceDetails(
+        correction.name,
+        correction.category,
+        position.lat,
+        position.lon,
+        address=correction.address,
+        city=correction.city,
+    )
+    if is_already_listed(details):
+        raise ConflictError(
+            f"“{details.name}” is already listed at this position.", code="duplicate_place"
+        )
+    return editing.create_place(details, author=moderator, source=FactSource.MEMBER)
+
+
+def is_already_listed(details: editing.PlaceDetails) -> bool:
+    nearby_names = db.session.scalars(
+        select(Place.name).where(
+            Place.status == PlaceStatus.LISTED,
+            # The search index needs its leading column to be constrained.
+            Place.certified.in_([True, False]),
+            Place.category == details.category,
+            build_circle_condition(
+                Place.lat, Place.lon, details.lat, details.lon, SAME_PLACE_METERS
+            ),
+        )
+    )
+    return normalize_text(details.name) in map(normalize_text, nearby_names)
