@@ -80,7 +80,8 @@ def approve_correction(
     if correction.kind == CorrectionKind.CLOSURE:
         editing.close_place(place.id, author=moderator, source=FactSource.MEMBER)
     else:
-        assert correction.criterion_id and correction.value
+        assert correction.criterion_id is not None
+        assert correction.value is not None
         editing.set_criterion_value(
             place.id,
             correction.criterion_id,
@@ -118,7 +119,8 @@ def create_suggested_place(
     position = corrected_position or get_exact_position(correction)
     if position is None:
         raise InvalidInputError.for_field("position", "Give the position of this address.")
-    assert correction.name and correction.category
+    assert correction.name is not None
+    assert correction.category is not None
     details = editing.PlaceDetails(
         correction.name,
         correction.category,
