@@ -47,6 +47,8 @@ const spacing = Object.fromEntries(
 export default {
   content: ['./src/**/*.{ts,tsx}', './dev/{fakes,preview}/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
+  // No `dark:` class is used. With `media`, NativeWind throws when a browser loads the styles late.
+  darkMode: 'class',
   corePlugins: {fontWeight: false},
   theme: {
     colors: {...colors, transparent: 'transparent', black: '#000000', white: '#FFFFFF'},

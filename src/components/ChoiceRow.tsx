@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
@@ -36,6 +37,7 @@ export function ChoiceRow({
       label={label}
       accessibilityHint={description}
       aria-checked={isChecked}
+      isDimmed={false}
       className="min-h-12 flex-row items-center gap-3 py-1.5"
       {...props}>
       {icon && <Icon name={icon} color={isChecked ? 'link' : 'secondary'} />}
@@ -43,7 +45,7 @@ export function ChoiceRow({
         <Text variant={isChecked || props.role === 'switch' ? 'label' : 'body'}>{label}</Text>
         {description && <Text variant="small">{description}</Text>}
       </View>
-      <View aria-hidden className="pointer-events-none">
+      <View aria-hidden className={clsx('pointer-events-none', props.isDisabled && 'opacity-40')}>
         {indicator}
       </View>
     </Pressable>

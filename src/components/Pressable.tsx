@@ -20,12 +20,21 @@ export interface PressableProps extends Omit<
   role: Role;
   onPress: () => void;
   isDisabled?: boolean;
+  /** Defaults to `isDisabled`. Turn it off where the children explain why the control is disabled. */
+  isDimmed?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
 /** The base of every control: labelled, at least 44 pt square, and dimmed while pressed. */
-export function Pressable({label, onPress, isDisabled, className, ...props}: PressableProps) {
+export function Pressable({
+  label,
+  onPress,
+  isDisabled,
+  isDimmed = isDisabled,
+  className,
+  ...props
+}: PressableProps) {
   const ref = useRef<View>(null);
   return (
     <NativePressable
@@ -36,7 +45,7 @@ export function Pressable({label, onPress, isDisabled, className, ...props}: Pre
         recordPressedControl(ref);
         onPress();
       }}
-      className={clsx('min-h-11 min-w-11 active:opacity-60', isDisabled && 'opacity-40', className)}
+      className={clsx('min-h-11 min-w-11 active:opacity-60', isDimmed && 'opacity-40', className)}
       {...props}
     />
   );

@@ -10,6 +10,7 @@ import {NeedsChecklist} from '@/components/needs/NeedsChecklist';
 import {RadiusPicker} from '@/components/needs/RadiusPicker';
 
 import {BottomSheet} from './BottomSheet';
+import {ProfileSwitch} from './ProfileSwitch';
 
 interface FiltersSheetProps {
   isOpen: boolean;
@@ -51,6 +52,7 @@ export function FiltersSheet({isOpen, onClose, onApplied}: FiltersSheetProps) {
           <Button label="Apply" className="grow-[3]" onPress={applyDraft} />
         </View>
       }>
+      <ProfileSwitch filters={draft} onChange={updateDraft} />
       <SwitchRow
         label="Certified only"
         isChecked={draft.certifiedOnly}

@@ -35,13 +35,13 @@ export function CategoryTiles() {
               onPress={() => navigation.navigate('Results', {category})}
               className={clsx(
                 'grow justify-between rounded-xl p-3',
-                isList && 'flex-row items-center',
+                isList ? 'flex-row items-center' : 'min-h-28',
                 CATEGORIES[category].tileClassName,
               )}>
               <Text variant="action" className="shrink">
                 {label}
               </Text>
-              <View className={clsx('self-end', !isList && '-mb-1 -mr-1')}>
+              <View className={clsx('self-end', !isList && '-m-1')}>
                 <Illustration name={CATEGORIES[category].illustration} size={48} />
               </View>
             </Pressable>

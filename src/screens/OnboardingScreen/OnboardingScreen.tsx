@@ -50,7 +50,7 @@ export function OnboardingScreen({navigation}: RootScreenProps<'Onboarding'>) {
   return (
     <Screen
       header={
-        <View className="min-h-14 flex-row flex-wrap items-center justify-between pl-5 pr-3">
+        <View className="min-h-14 flex-row items-center justify-between pl-5 pr-3">
           <Wordmark color="link" />
           {pane !== NEEDS_PANE && <Button label="Skip" variant="text" onPress={finishOnboarding} />}
         </View>

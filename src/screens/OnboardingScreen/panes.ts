@@ -25,7 +25,7 @@ export const PANES = [
     title: 'Start with your needs',
     message:
       'Every place answers Yes, No or Unknown to each one. If nobody has checked, we say so.',
-    illustration: 'checkMark',
-    satellites: ['restroom', 'speechBalloon', 'books', 'plate'],
+    illustration: 'whiteCaneUser',
+    satellites: ['restroom', 'checkMark', 'books', 'plate'],
   },
 ] as const satisfies Pane[];

@@ -5,6 +5,7 @@ import {useApiClient} from '@/api/apiClient';
 import {createCitySearchQuery} from '@/api/cityQueries';
 import type {CitySummary} from '@/api/generated';
 import {Notice} from '@/components/Notice';
+import {OfflineBanner} from '@/components/OfflineBanner';
 import {CityRow} from '@/components/cities/CityRow';
 import {useIsOnline} from '@/hooks/useIsOnline';
 import {useOriginActions} from '@/hooks/useSearchOrigin';
@@ -36,6 +37,13 @@ export function SearchNotices({search}: {search: PlaceSearchState}) {
           tone="negative"
           message={SEARCH_FAILED_MESSAGE}
           action={{label: 'Try again', onPress: () => query.refetch()}}
+          className="mt-3"
+        />
+      )}
+      {query.data && !query.isPlaceholderData && (
+        <OfflineBanner
+          fetchedAt={query.dataUpdatedAt}
+          isStale={query.isRefetchError}
           className="mt-3"
         />
       )}

@@ -1,6 +1,7 @@
 import {memo} from 'react';
 
 import type {PlaceSummary} from '@/api/generated';
+import {SaveButton} from '@/components/SaveButton';
 import {PlaceCard} from '@/components/places/PlaceCard';
 
 interface ResultCardProps {
@@ -9,5 +10,11 @@ interface ResultCardProps {
 }
 
 export const ResultCard = memo(function ResultCard({place, onOpen}: ResultCardProps) {
-  return <PlaceCard place={place} onPress={() => onOpen(place)} />;
+  return (
+    <PlaceCard
+      place={place}
+      onPress={() => onOpen(place)}
+      action={<SaveButton targetType="place" targetId={place.id} targetName={place.name} />}
+    />
+  );
 });
