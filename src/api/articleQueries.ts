@@ -4,7 +4,7 @@ import type {ApiClient} from './apiClient';
 import {getArticle, listArticles} from './generated';
 import {CURSOR_PAGING} from './paging';
 
-export function buildArticleListQuery(client: ApiClient, limit?: number) {
+export function createArticleListQuery(client: ApiClient, limit?: number) {
   return infiniteQueryOptions({
     ...CURSOR_PAGING,
     queryKey: ['articles', 'list', {limit}],
@@ -13,7 +13,7 @@ export function buildArticleListQuery(client: ApiClient, limit?: number) {
   });
 }
 
-export function buildArticleDetailQuery(client: ApiClient, articleId: string) {
+export function createArticleDetailQuery(client: ApiClient, articleId: string) {
   return queryOptions({
     queryKey: ['articles', 'detail', articleId],
     queryFn: async ({signal}) =>

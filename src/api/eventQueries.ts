@@ -1,14 +1,18 @@
 import {infiniteQueryOptions, queryOptions} from '@tanstack/react-query';
 
+import type {Coordinates} from '@/device';
+
 import type {ApiClient} from './apiClient';
-import {type ListEventsData, getEvent, listEvents, listMyEvents} from './generated';
+import {type ListEventsData, getEvent, listEvents, listMyEvents, searchPlaces} from './generated';
 import {CURSOR_PAGING} from './paging';
 
 export type EventSearch = Omit<ListEventsData['query'], 'cursor'>;
 
 export const EVENTS_KEY = ['events'] as const;
 
-export function buildEventListQuery(client: ApiClient, search: EventSearch) {
+const VENUE_SEARCH_RADIUS_KM = 50;
+
+export function createEventListQuery(client: ApiClient, search: EventSearch) {
   return infiniteQueryOptions({
     ...CURSOR_PAGING,
     queryKey: [...EVENTS_KEY, 'list', search],
@@ -17,18 +21,27 @@ export function buildEventListQuery(client: ApiClient, search: EventSearch) {
   });
 }
 
-export function buildEventDetailQuery(client: ApiClient, eventId: string) {
+export function createEventDetailQuery(client: ApiClient, eventId: string) {
   return queryOptions({
     queryKey: [...EVENTS_KEY, 'detail', eventId],
     queryFn: async ({signal}) => (await getEvent({client, path: {event_id: eventId}, signal})).data,
   });
 }
 
-export function buildMyEventsQuery(client: ApiClient) {
+export function createMyEventsQuery(client: ApiClient) {
   return infiniteQueryOptions({
     ...CURSOR_PAGING,
     queryKey: [...EVENTS_KEY, 'mine'],
     queryFn: async ({pageParam, signal}) =>
       (await listMyEvents({client, query: {cursor: pageParam}, signal})).data,
+  });
+}
+
+/** Not the Results query, whose stored result sets a venue search must not displace. */
+export function createVenueSearchQuery(client: ApiClient, {lat, lon}: Coordinates, q: string) {
+  const query = {lat, lon, q, radius: VENUE_SEARCH_RADIUS_KM};
+  return queryOptions({
+    queryKey: ['venues', query],
+    queryFn: async ({signal}) => (await searchPlaces({client, query, signal})).data.items,
   });
 }

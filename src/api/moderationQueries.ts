@@ -7,14 +7,14 @@ import {CURSOR_PAGING} from './paging';
 /** The prefix of every queue's key: a decision or a live update invalidates them all. */
 export const MODERATION_KEY = ['moderation'] as const;
 
-export function buildModerationCountsQuery(client: ApiClient) {
+export function createModerationCountsQuery(client: ApiClient) {
   return queryOptions({
     queryKey: [...MODERATION_KEY, 'counts'],
     queryFn: async ({signal}) => (await getModerationCounts({client, signal})).data,
   });
 }
 
-export function buildPendingEventsQuery(client: ApiClient) {
+export function createPendingEventsQuery(client: ApiClient) {
   return infiniteQueryOptions({
     ...CURSOR_PAGING,
     queryKey: [...MODERATION_KEY, 'events'],
@@ -23,7 +23,7 @@ export function buildPendingEventsQuery(client: ApiClient) {
   });
 }
 
-export function buildReportedReviewsQuery(client: ApiClient) {
+export function createReportedReviewsQuery(client: ApiClient) {
   return infiniteQueryOptions({
     ...CURSOR_PAGING,
     queryKey: [...MODERATION_KEY, 'reviews'],

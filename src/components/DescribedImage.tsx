@@ -5,14 +5,16 @@ interface DescribedImageProps {
   uri: string;
   /** Null hides the image from screen readers. */
   description: string | null;
+  isUncropped?: boolean;
   className?: string;
 }
 
 /** A full-width 16:9 picture. */
-export function DescribedImage({uri, description, className}: DescribedImageProps) {
+export function DescribedImage({uri, description, isUncropped, className}: DescribedImageProps) {
   return (
     <Image
       source={{uri}}
+      resizeMode={isUncropped ? 'contain' : 'cover'}
       accessible={description !== null}
       aria-label={description ?? undefined}
       accessibilityIgnoresInvertColors

@@ -34,7 +34,7 @@ def list_my_events(query: PageQuery) -> EventDetailPage:
 
 @blueprint.get("/events/<id:event_id>")
 @blueprint.output(EventDetail)
-@blueprint.doc(operation_id="getEvent")
+@blueprint.doc(operation_id="getEvent", security=[{"bearer": []}, {}])
 def get_event(event_id: int) -> EventDetail:
     return EventDetail.model_validate(service.get_visible_event(event_id, get_optional_user()))
 

@@ -3,7 +3,7 @@ import {useInfiniteQuery} from '@tanstack/react-query';
 import {ScrollView, View} from 'react-native';
 
 import {useApiClient} from '@/api/apiClient';
-import {buildArticleListQuery} from '@/api/articleQueries';
+import {createArticleListQuery} from '@/api/articleQueries';
 import {useLayout} from '@/hooks/useLayout';
 
 import {ListSkeleton} from '../ListSkeleton';
@@ -17,7 +17,7 @@ const ARTICLE_COUNT = 3;
 export function LatestArticlesSection() {
   const navigation = useNavigation();
   const {isWide, isCramped} = useLayout();
-  const query = useInfiniteQuery(buildArticleListQuery(useApiClient(), ARTICLE_COUNT));
+  const query = useInfiniteQuery(createArticleListQuery(useApiClient(), ARTICLE_COUNT));
   const articles = query.data?.pages[0]?.items;
 
   function renderContent() {

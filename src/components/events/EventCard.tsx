@@ -6,11 +6,11 @@ import {Image, View} from 'react-native';
 import type {EventSummary} from '@/api/generated';
 import {useLayout} from '@/hooks/useLayout';
 
-import {Badge} from '../Badge';
 import {IconText} from '../IconText';
 import {Pressable} from '../Pressable';
 import {Text} from '../Text';
 import {DateTile} from './DateTile';
+import {EventBadges} from './EventBadges';
 import {
   formatCompactSchedule,
   formatScheduleLines,
@@ -38,13 +38,12 @@ function summarizeNotes(notes: string): string {
 export const EventCard = memo(function EventCard({event, isCompact = false}: EventCardProps) {
   const navigation = useNavigation();
   const {isCramped} = useLayout();
-  const hasEnded = hasEventEnded(event);
   const accessSummary = summarizeNotes(event.accessibilityNotes);
   const sentences = [
     event.title,
     formatScheduleLines(event).join(', '),
     formatVenueName(event),
-    hasEnded && 'Ended',
+    hasEventEnded(event) && 'Ended',
     event.isYearly && 'Happens every year',
     `Access: ${accessSummary}`,
   ];
@@ -71,12 +70,7 @@ export const EventCard = memo(function EventCard({event, isCompact = false}: Eve
         <IconText icon="human" color="info">
           {accessSummary}
         </IconText>
-        {!isCompact && (hasEnded || event.isYearly) && (
-          <View className="mt-1 flex-row flex-wrap gap-1.5">
-            {hasEnded && <Badge label="Ended" tone="warning" icon="calendar-remove" />}
-            {event.isYearly && <Badge label="Happens every year" tone="neutral" icon="autorenew" />}
-          </View>
-        )}
+        {!isCompact && <EventBadges event={event} />}
       </View>
     </Pressable>
   );

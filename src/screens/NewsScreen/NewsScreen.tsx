@@ -1,7 +1,7 @@
 import {useInfiniteQuery} from '@tanstack/react-query';
 
 import {useApiClient} from '@/api/apiClient';
-import {buildArticleListQuery} from '@/api/articleQueries';
+import {createArticleListQuery} from '@/api/articleQueries';
 import {EmptyState} from '@/components/EmptyState';
 import {PagedList} from '@/components/PagedList';
 import {Screen} from '@/components/Screen';
@@ -9,7 +9,7 @@ import {ArticleCard} from '@/components/articles/ArticleCard';
 import {useLayout} from '@/hooks/useLayout';
 
 export function NewsScreen() {
-  const query = useInfiniteQuery(buildArticleListQuery(useApiClient()));
+  const query = useInfiniteQuery(createArticleListQuery(useApiClient()));
   const {isWide} = useLayout();
   return (
     <Screen title="News" width="page">

@@ -1,0 +1,49 @@
+import {View} from 'react-native';
+
+import type {EventDetail} from '@/api/generated';
+import {Button} from '@/components/Button';
+import {Notice} from '@/components/Notice';
+import {EventCard} from '@/components/events/EventCard';
+import {EventStatusBadge} from '@/components/events/EventStatusBadge';
+import {hasEventEnded} from '@/components/events/eventText';
+import {useOpenProposalForm} from '@/components/events/useOpenProposalForm';
+
+export function MyEventRow({event}: {event: EventDetail}) {
+  const openProposalForm = useOpenProposalForm();
+  const canRepeat = event.status === 'rejected' || (event.isYearly && hasEventEnded(event));
+  const action =
+    event.status === 'pending'
+      ? ({label: 'Edit', icon: 'pencil-outline', params: {editEventId: event.id}} as const)
+      : canRepeat &&
+        ({label: 'Propose again', icon: 'autorenew', params: {repeatEventId: event.id}} as const);
+
+  return (
+    <View className="pb-4 pt-1.5">
+      <EventCard event={event} isCompact />
+      <View className="gap-2 px-5">
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
+          <View>
+            <EventStatusBadge status={event.status} />
+          </View>
+          {action && (
+            <Button
+              label={action.label}
+              accessibleLabel={`${action.label}: ${event.title}`}
+              icon={action.icon}
+              variant="secondary"
+              size="compact"
+              onPress={() => openProposalForm(action.params)}
+            />
+          )}
+        </View>
+        {event.rejectReason && (
+          <Notice
+            tone="neutral"
+            icon="message-text-outline"
+            message={`Reason: ${event.rejectReason}`}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

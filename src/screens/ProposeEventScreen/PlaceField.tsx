@@ -1,0 +1,82 @@
+import {useState} from 'react';
+import {useController} from 'react-hook-form';
+import {View} from 'react-native';
+
+import {Button} from '@/components/Button';
+import {Notice} from '@/components/Notice';
+import {SearchField} from '@/components/SearchField';
+import {Field} from '@/components/form/Field';
+import type {Coordinates} from '@/device';
+import {useDebouncedValue} from '@/hooks/useDebouncedValue';
+import {BottomSheet} from '@/modals/BottomSheet';
+
+import {PickerButton} from './PickerButton';
+import {PlaceMatches} from './PlaceMatches';
+import type {EventFormValues} from './formValues';
+
+interface PlaceFieldProps {
+  /** Null while there is neither a city nor a device position. */
+  centre: Coordinates | null;
+  onTypeAddress: () => void;
+}
+
+export function PlaceField({centre, onTypeAddress}: PlaceFieldProps) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [text, setText] = useState('');
+  const searchText = useDebouncedValue(text.trim());
+  const {field, fieldState} = useController<EventFormValues, 'place'>({
+    name: 'place',
+    rules: {
+      validate: (place, {venueKind}) =>
+        venueKind === 'address' || place !== null || 'Choose a place or type an address.',
+    },
+  });
+  const error = fieldState.error?.message;
+
+  return (
+    <Field label="Place" error={error}>
+      <PickerButton
+        label="Place"
+        value={field.value?.name}
+        placeholder="Search by name"
+        icon="magnify"
+        error={error}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <BottomSheet
+        isOpen={isSheetOpen}
+        title="Find the place"
+        onClose={() => setIsSheetOpen(false)}
+        isTall>
+        <View className="gap-3 pt-1">
+          {centre ? (
+            <SearchField
+              label="Place name"
+              placeholder="Theatre, museum, library…"
+              value={text}
+              onChangeText={setText}
+            />
+          ) : (
+            <Notice message="Choose a city under “Search near” first." />
+          )}
+          {centre && searchText !== '' && (
+            <PlaceMatches
+              centre={centre}
+              searchText={searchText}
+              onSelect={({id, name}) => {
+                field.onChange({id, name});
+                setIsSheetOpen(false);
+              }}
+            />
+          )}
+          <Button
+            label="Type an address instead"
+            variant="text"
+            size="compact"
+            onPress={onTypeAddress}
+          />
+        </View>
+      </BottomSheet>
+    </Field>
+  );
+}

@@ -1,0 +1,45 @@
+import {Controller, useFormContext} from 'react-hook-form';
+
+import {SwitchRow} from '@/components/SwitchRow';
+
+import {DateTimeField} from './DateTimeField';
+import {FormSection} from './FormSection';
+import type {EventFormValues} from './formValues';
+import {validateDateTime, validateEnd} from './schedule';
+
+export function ScheduleSection() {
+  const {control, getValues, setValue, formState} = useFormContext<EventFormValues>();
+  const {isSubmitted} = formState;
+
+  function prefillEndDate(startDate: string) {
+    const end = getValues('end');
+    if (!end.date || end.date < startDate) {
+      setValue('end', {...end, date: startDate}, {shouldDirty: true, shouldValidate: isSubmitted});
+    }
+  }
+
+  return (
+    <FormSection title="When" hint="Use the local time at the venue, in 24 hours, such as 19:30.">
+      <DateTimeField
+        control={control}
+        name="start"
+        label="Start"
+        rules={{validate: validateDateTime, deps: ['end']}}
+        onSelectDate={prefillEndDate}
+      />
+      <DateTimeField
+        control={control}
+        name="end"
+        label="End"
+        rules={{validate: (end, {start}) => validateEnd(end, start)}}
+      />
+      <Controller
+        control={control}
+        name="isYearly"
+        render={({field}) => (
+          <SwitchRow label="Happens every year" isChecked={field.value} onChange={field.onChange} />
+        )}
+      />
+    </FormSection>
+  );
+}
