@@ -28,10 +28,11 @@ export function createEventDetailQuery(client: ApiClient, eventId: string) {
   });
 }
 
-export function createMyEventsQuery(client: ApiClient) {
+export function createMyEventsQuery(client: ApiClient, userId: string | null) {
   return infiniteQueryOptions({
     ...CURSOR_PAGING,
-    queryKey: [...EVENTS_KEY, 'mine'],
+    queryKey: [...EVENTS_KEY, 'mine', userId],
+    enabled: userId !== null,
     queryFn: async ({pageParam, signal}) =>
       (await listMyEvents({client, query: {cursor: pageParam}, signal})).data,
   });

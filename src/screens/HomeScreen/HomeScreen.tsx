@@ -3,6 +3,8 @@ import {ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Screen} from '@/components/Screen';
+import {LatestArticlesSection} from '@/components/articles/LatestArticlesSection';
+import {UpcomingEventsSection} from '@/components/events/UpcomingEventsSection';
 
 import {CategoryTiles} from './CategoryTiles';
 import {HomeHero} from './HomeHero';
@@ -18,6 +20,10 @@ export function HomeScreen() {
           style={{paddingLeft: left, paddingRight: right}}>
           <View className="w-full max-w-page gap-6 self-center px-5 pb-8 pt-4">
             <CategoryTiles />
+            <View className="-mx-5 gap-6">
+              <UpcomingEventsSection />
+              <LatestArticlesSection />
+            </View>
           </View>
         </View>
       </ScrollView>

@@ -14,9 +14,9 @@ import {useSession} from '@/session/useSession';
 import {MyEventRow} from './MyEventRow';
 
 export function MyEventsScreen() {
-  const {isMember, isRestoring} = useSession();
+  const {isMember, isRestoring, userId} = useSession();
   const openProposalForm = useOpenProposalForm();
-  const query = useInfiniteQuery({...createMyEventsQuery(useApiClient()), enabled: isMember});
+  const query = useInfiniteQuery(createMyEventsQuery(useApiClient(), userId));
 
   return (
     <Screen title="My proposed events" actions={<ProposeEventButton isIconOnly />}>

@@ -3,8 +3,8 @@ import {View} from 'react-native';
 
 import {useApiClient} from '@/api/apiClient';
 import {getErrorMessage} from '@/api/errors';
-import type {PlaceSummary} from '@/api/generated';
 import {createVenueSearchQuery} from '@/api/eventQueries';
+import type {PlaceSummary} from '@/api/generated';
 import {ListSkeleton} from '@/components/ListSkeleton';
 import {Notice} from '@/components/Notice';
 import {Pressable} from '@/components/Pressable';

@@ -1,0 +1,58 @@
+import {useQuery} from '@tanstack/react-query';
+
+import {useApiClient} from '@/api/apiClient';
+import {createEventDetailQuery} from '@/api/eventQueries';
+import {DetailPlaceholder, isNotFoundError} from '@/components/DetailPlaceholder';
+import {OfflineBanner} from '@/components/OfflineBanner';
+import {SaveButton} from '@/components/SaveButton';
+import {Screen} from '@/components/Screen';
+import {ScrollContent} from '@/components/ScrollContent';
+import {ShareButton} from '@/components/ShareButton';
+import type {RootScreenProps} from '@/navigation/routes';
+import {useSavedDetail} from '@/offline/useSavedDetail';
+
+import {EventOverview} from './EventOverview';
+
+export function EventDetailScreen({route}: RootScreenProps<'EventDetail'>) {
+  const {eventId} = route.params;
+  const query = useQuery({
+    ...createEventDetailQuery(useApiClient(), eventId),
+    ...useSavedDetail('event', eventId),
+  });
+  // An event that was taken down must not live on in the cache.
+  const event = isNotFoundError(query.error) ? undefined : query.data;
+
+  if (!event) {
+    return (
+      <Screen>
+        <ScrollContent>
+          <DetailPlaceholder query={query} noun="event" />
+        </ScrollContent>
+      </Screen>
+    );
+  }
+
+  const target = {targetType: 'event', targetId: eventId} as const;
+  const isPublic = event.status === 'approved';
+  return (
+    <Screen
+      actions={
+        isPublic && (
+          <>
+            <SaveButton {...target} />
+            <ShareButton title={event.title} webUrl={event.webUrl} />
+          </>
+        )
+      }>
+      <ScrollContent>
+        <OfflineBanner
+          fetchedAt={query.dataUpdatedAt}
+          isStale={query.isError}
+          onRetry={query.refetch}
+          className="mx-5 mb-3"
+        />
+        <EventOverview event={event} />
+      </ScrollContent>
+    </Screen>
+  );
+}
