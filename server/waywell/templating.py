@@ -10,6 +10,7 @@ from xml.etree import ElementTree
 
 from flask import Flask, Response, request
 
+from waywell.places.criteria import CRITERIA_BY_ID
 from waywell.places.labels import CATEGORY_LABELS, GROUP_LABELS, SOURCE_LABELS, VALUE_LABELS
 
 STATIC_DIRECTORY = Path(__file__).parent / "static"
@@ -21,6 +22,7 @@ def configure_templates(app: Flask) -> None:
     app.jinja_env.globals.update(
         get_icon_path=get_icon_path,
         CATEGORY_LABELS=CATEGORY_LABELS,
+        CRITERIA_BY_ID=CRITERIA_BY_ID,
         GROUP_LABELS=GROUP_LABELS,
         SOURCE_LABELS=SOURCE_LABELS,
         VALUE_LABELS=VALUE_LABELS,

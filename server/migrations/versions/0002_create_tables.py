@@ -447,6 +447,12 @@ def upgrade() -> None:
     with op.batch_alter_table("place_change", schema=None) as batch_op:
         batch_op.create_index(batch_op.f("ix_place_change_author_id"), ["author_id"], unique=False)
         batch_op.create_index(
+            "ix_place_change_by_moderators",
+            ["id"],
+            unique=False,
+            postgresql_where=sa.text("author_id IS NOT NULL"),
+        )
+        batch_op.create_index(
             batch_op.f("ix_place_change_place_id_id"), ["place_id", "id"], unique=False
         )
 
@@ -575,6 +581,45 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("source_record", schema=None) as batch_op:
         batch_op.create_index(batch_op.f("ix_source_record_place_id"), ["place_id"], unique=False)
+
+    op.create_table(
+        "spreadsheet_upload",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("uploader_id", sa.BigInteger(), nullable=True),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("dataset_name", sa.Text(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "previewing",
+                "previewed",
+                "importing",
+                "imported",
+                "failed",
+                name="uploadstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_forced", sa.Boolean(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("summary", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("failure_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"],
+            ["account.id"],
+            name=op.f("fk_spreadsheet_upload_uploader_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_spreadsheet_upload")),
+    )
+    with op.batch_alter_table("spreadsheet_upload", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_spreadsheet_upload_uploader_id"), ["uploader_id"], unique=False
+        )
 
     op.create_table(
         "article",
@@ -925,6 +970,10 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_article_image_id"))
 
     op.drop_table("article")
+    with op.batch_alter_table("spreadsheet_upload", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_spreadsheet_upload_uploader_id"))
+
+    op.drop_table("spreadsheet_upload")
     with op.batch_alter_table("source_record", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_source_record_place_id"))
 
@@ -938,6 +987,9 @@ def downgrade() -> None:
     op.drop_table("place_criterion")
     with op.batch_alter_table("place_change", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_place_change_place_id_id"))
+        batch_op.drop_index(
+            "ix_place_change_by_moderators", postgresql_where=sa.text("author_id IS NOT NULL")
+        )
         batch_op.drop_index(batch_op.f("ix_place_change_author_id"))
 
     op.drop_table("place_change")

@@ -4,7 +4,7 @@ Each function locks the place, records history, increments `version` and refresh
 columns. With `expected_version`, it raises `StalePlaceError` if the place has changed since.
 """
 
-from collections.abc import Iterable, Mapping
+from collections.abc import Mapping, Sequence
 from dataclasses import asdict, dataclass, fields
 from datetime import date, datetime
 from zoneinfo import ZoneInfo
@@ -128,7 +128,7 @@ def protect_fields(place_id: int, field_names: set[str]) -> None:
 
 def set_criterion_values(
     place_id: int,
-    entries: Iterable[CriterionEntry],
+    entries: Sequence[CriterionEntry],
     *,
     author: User,
     source: FactSource = FactSource.MODERATOR,
@@ -136,6 +136,8 @@ def set_criterion_values(
 ) -> Place:
     """Record each entry as checked today, also when it only confirms the current value."""
     place = lock_place(place_id, expected_version)
+    if not entries:
+        return place
     today = get_local_date(place)
     for entry in entries:
         fact = db.session.get(

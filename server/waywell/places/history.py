@@ -2,13 +2,13 @@
 
 from enum import StrEnum
 
-from sqlalchemy import ForeignKey, Index, Text, func, select
+from sqlalchemy import ForeignKey, Index, Select, Text, func, select, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, joinedload, mapped_column, relationship
 
 from waywell.accounts.models import User
 from waywell.database import Base, CreationTime, PrimaryKey, db
-from waywell.places.models import FactSource
+from waywell.places.models import FactSource, Place
 
 
 class ChangeKind(StrEnum):
@@ -27,7 +27,12 @@ class ChangeKind(StrEnum):
 
 class PlaceChange(Base):
     __tablename__ = "place_change"
-    __table_args__ = (Index(None, "place_id", "id"),)
+    __table_args__ = (
+        Index(None, "place_id", "id"),
+        Index(
+            "ix_place_change_by_moderators", "id", postgresql_where=text("author_id IS NOT NULL")
+        ),
+    )
 
     id: Mapped[PrimaryKey]
     place_id: Mapped[int] = mapped_column(ForeignKey("place.id", ondelete="CASCADE"))
@@ -45,6 +50,7 @@ class PlaceChange(Base):
     changed_at: Mapped[CreationTime] = mapped_column(server_default=func.now())
 
     author: Mapped[User | None] = relationship(lazy="raise")
+    place: Mapped[Place] = relationship(lazy="raise")
 
 
 class PlaceModeration(Base):
@@ -88,15 +94,23 @@ def record_change(
     )
 
 
-def list_changes(place_id: int, *, offset: int, limit: int) -> list[PlaceChange]:
+def select_changes(place_id: int) -> Select[PlaceChange]:
     """The place's changes, newest first, with their authors."""
-    return list(
-        db.session.scalars(
-            select(PlaceChange)
-            .options(joinedload(PlaceChange.author))
-            .where(PlaceChange.place_id == place_id)
-            .order_by(PlaceChange.id.desc())
-            .offset(offset)
-            .limit(limit)
-        )
+    return (
+        select(PlaceChange)
+        .options(joinedload(PlaceChange.author))
+        .where(PlaceChange.place_id == place_id)
+        .order_by(PlaceChange.id.desc())
     )
+
+
+def list_recent_changes(limit: int) -> list[PlaceChange]:
+    """Moderators' latest changes to any place, with their authors and places."""
+    statement = (
+        select(PlaceChange)
+        .options(joinedload(PlaceChange.author), joinedload(PlaceChange.place))
+        .where(PlaceChange.author_id.is_not(None))
+        .order_by(PlaceChange.id.desc())
+        .limit(limit)
+    )
+    return list(db.session.scalars(statement))

@@ -7,7 +7,7 @@
   {% endif %}
 {%- endmacro %}
 
-{% macro field(form_field, is_label_hidden=false) -%}
+{% macro field(form_field, is_label_hidden=false, is_optional_marked=true) -%}
   {% set description_ids = [
     form_field.id ~ "-hint" if form_field.description,
     form_field.id ~ "-error" if form_field.errors,
@@ -15,7 +15,7 @@
   <div class="field">
     <label class="{{ 'visually-hidden' if is_label_hidden else 'field__label' }}" for="{{ form_field.id }}">
       {{- form_field.label.text }}
-      {%- if form_field.flags.optional %} <span class="secondary">(optional)</span>{% endif -%}
+      {%- if form_field.flags.optional and is_optional_marked %} <span class="secondary">(optional)</span>{% endif -%}
     </label>
     {{ form_field(
       class="input",

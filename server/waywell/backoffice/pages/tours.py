@@ -1,0 +1,92 @@
+"""A place's 360° tour: upload, processing state and description."""
+
+from apiflask import APIBlueprint
+from flask import flash, redirect, url_for
+from flask.typing import ResponseReturnValue
+from wtforms import HiddenField
+
+from waywell.backoffice import place_media
+from waywell.backoffice.access import allow_upload, get_moderator
+from waywell.backoffice.forms import (
+    BackOfficeForm,
+    build_file_field,
+    build_text_field,
+    render_form_page,
+)
+from waywell.backoffice.place_queries import get_place
+from waywell.media.service import MAX_VIDEO_BYTES
+from waywell.tours.models import TourStatus
+from waywell.tours.service import get_tour, list_tours
+
+blueprint = APIBlueprint(
+    "tours", __name__, url_prefix="/places/<id:place_id>/tour", enable_openapi=False
+)
+
+
+class TourDescriptionForm(BackOfficeForm):
+    description = build_text_field(
+        "Description",
+        5000,
+        required_message="Describe the tour for people who cannot watch it.",
+        description="People read this in place of the video. Go round the space in order: "
+        "the way in, the floor, the counter, the seats, the toilets.",
+        is_multiline=True,
+    )
+    expected_description = HiddenField(default="")
+
+
+class TourUploadForm(TourDescriptionForm):
+    file = build_file_field(
+        "360° video",
+        accept="video/mp4,video/quicktime",
+        max_bytes=MAX_VIDEO_BYTES,
+        description="An equirectangular MP4 or MOV, twice as wide as it is tall. "
+        "Up to 2 GB and 10 minutes.",
+    )
+
+
+@blueprint.route("", methods=["GET", "POST"])
+@allow_upload(MAX_VIDEO_BYTES)
+def show_tours(place_id: int) -> ResponseReturnValue:
+    place = get_place(place_id)
+    tours = list_tours(place_id)
+    # A failed upload's description is offered again, so that it need not be retyped.
+    failed_tour = next((tour for tour in tours if tour.status == TourStatus.FAILED), None)
+    form = TourUploadForm.from_request(obj=failed_tour)
+    if form.validate_submission():
+        with form.collect_errors():
+            place_media.add_tour(
+                place_id, form.file.data.stream, str(form.description.data), get_moderator()
+            )
+            return redirect_to_tours(place_id, "Video uploaded.")
+    return render_form_page("places/tours.html", form, place=place, tours=tours)
+
+
+@blueprint.route("/<id:tour_id>", methods=["GET", "POST"])
+def edit_tour(place_id: int, tour_id: int) -> ResponseReturnValue:
+    form = TourDescriptionForm.from_request()
+    if form.validate_submission():
+        with form.collect_errors():
+            place_media.describe_tour(
+                place_id,
+                tour_id,
+                str(form.description.data),
+                str(form.expected_description.data),
+                get_moderator(),
+            )
+            return redirect_to_tours(place_id, "Description saved.")
+    tour = get_tour(place_id, tour_id)
+    if not form.errors:
+        form.description.data = tour.description
+    return render_form_page("places/tour.html", form, place=get_place(place_id), tour=tour)
+
+
+@blueprint.post("/<id:tour_id>/remove")
+def remove_tour(place_id: int, tour_id: int) -> ResponseReturnValue:
+    place_media.remove_tour(place_id, tour_id, get_moderator())
+    return redirect_to_tours(place_id, "Tour removed.")
+
+
+def redirect_to_tours(place_id: int, confirmation: str) -> ResponseReturnValue:
+    flash(confirmation)
+    return redirect(url_for(".show_tours", place_id=place_id))

@@ -1,0 +1,10 @@
+{% extends "backoffice/panel.html" %}
+{% block title %}Sign in{% endblock %}
+{% block content %}
+  {{ parts.page_heading("Sign in", "Use the address of your moderator account. We will e-mail you a code.") }}
+  {{ forms.error_summary(form) }}
+  {% call parts.post_form() %}
+    {{ forms.field(form.email, type="email", autocomplete="email") }}
+    {{ ui.button("Send code", is_large=true) }}
+  {% endcall %}
+{% endblock %}
