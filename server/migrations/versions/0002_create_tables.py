@@ -127,6 +127,18 @@ def upgrade() -> None:
         sa.Column("yes_mask", sa.BigInteger(), server_default="0", nullable=False),
         sa.Column("no_mask", sa.BigInteger(), server_default="0", nullable=False),
         sa.Column(
+            "yes_count",
+            sa.SmallInteger(),
+            sa.Computed("least(bit_count(CAST(yes_mask AS bit(64))), 5)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "lat_band",
+            sa.SmallInteger(),
+            sa.Computed("floor(lat * 50)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
             "x", sa.Double(), sa.Computed("cosd(lat) * cosd(lon)", persisted=True), nullable=False
         ),
         sa.Column(
@@ -147,7 +159,7 @@ def upgrade() -> None:
     with op.batch_alter_table("place", schema=None) as batch_op:
         batch_op.create_index(
             "ix_place_search",
-            ["certified", "lat", "lon"],
+            ["certified", "yes_count", "lat_band", "lon"],
             unique=False,
             postgresql_include=["id", "yes_mask", "x", "y", "z", "category", "search_text"],
             postgresql_where=sa.text("status = 'listed'"),

@@ -256,12 +256,15 @@ CRITERIA = (
     ),
 )
 CRITERIA_BY_ID = {criterion.id: criterion for criterion in CRITERIA}
+CRITERION_BITS = {criterion.id: 1 << criterion.bit_index for criterion in CRITERIA}
 
 
 def build_criteria_mask(criterion_ids: Iterable[str]) -> int:
-    return sum(1 << CRITERIA_BY_ID[criterion_id].bit_index for criterion_id in set(criterion_ids))
+    return sum(CRITERION_BITS[criterion_id] for criterion_id in set(criterion_ids))
 
 
 def list_criterion_ids(criteria_mask: int) -> list[str]:
     """The ids whose bits are set in `criteria_mask`, in catalogue order."""
-    return [criterion.id for criterion in CRITERIA if criteria_mask >> criterion.bit_index & 1]
+    if not criteria_mask:
+        return []
+    return [criterion_id for criterion_id, bit in CRITERION_BITS.items() if criteria_mask & bit]

@@ -9,6 +9,10 @@ from sqlalchemy.orm import Mapped, mapped_column
 from waywell.database import Base, PrimaryKey
 from waywell.places.criteria import CriterionValue
 
+# Both are part of generated columns: changing one needs a migration.
+LAT_BANDS_PER_DEGREE = 50
+MAX_YES_COUNT = 5
+
 
 class Category(StrEnum):
     LODGING = "lodging"
@@ -59,7 +63,8 @@ class Place(Base):
         Index(
             "ix_place_search",
             "certified",
-            "lat",
+            "yes_count",
+            "lat_band",
             "lon",
             postgresql_include=["id", "yes_mask", "x", "y", "z", "category", "search_text"],
             postgresql_where=text("status = 'listed'"),
@@ -94,6 +99,15 @@ class Place(Base):
     search_text: Mapped[str]
     yes_mask: Mapped[int] = mapped_column(BigInteger, server_default="0")
     no_mask: Mapped[int] = mapped_column(BigInteger, server_default="0")
+    # The number of criteria met, capped. bit_count needs PostgreSQL 14 or later.
+    yes_count: Mapped[int] = mapped_column(
+        SmallInteger,
+        Computed(f"least(bit_count(CAST(yes_mask AS bit(64))), {MAX_YES_COUNT})", persisted=True),
+    )
+    # Lets a B-tree bound both coordinates: search reads one longitude range in each band.
+    lat_band: Mapped[int] = mapped_column(
+        SmallInteger, Computed(f"floor(lat * {LAT_BANDS_PER_DEGREE})", persisted=True)
+    )
     # The position as a unit vector, so that search needs no trigonometry per row.
     # Adding 360 rounds away angles so small that PostgreSQL would raise an underflow error.
     x: Mapped[float] = mapped_column(Computed("cosd(lat) * cosd(lon)", persisted=True))

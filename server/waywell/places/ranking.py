@@ -1,5 +1,6 @@
-"""Ranks the places that match a search, reading `ix_place_search` alone."""
+"""Ranks the places that match a search. docs/performance.md explains the strategy."""
 
+import math
 from collections.abc import Sequence
 from functools import lru_cache
 from typing import Annotated, NamedTuple
@@ -15,13 +16,12 @@ from waywell.geography import (
 )
 from waywell.pagination import CursorId
 from waywell.places.criteria import CRITERIA, build_criteria_mask
-from waywell.places.models import Category
+from waywell.places.models import LAT_BANDS_PER_DEGREE, MAX_YES_COUNT, Category
 from waywell.places.schemas import PlaceQuery
 
 INNER_RADII_KM = (1, 5)
 MIN_TRIGRAM_LENGTH = 3
 
-# bit_count needs PostgreSQL 14 or later.
 SCORE = "bit_count(CAST(yes_mask & :mask AS bit(64)))"
 SQUARED_CHORD = "(x - :x) * (x - :x) + (y - :y) * (y - :y) + (z - :z) * (z - :z)"
 
@@ -39,29 +39,32 @@ def rank_places(
     query: PlaceQuery, words: Sequence[str], after: Rank | None, limit: int
 ) -> list[Rank]:
     """List the first `limit` matches that sort after `after`. `words` are normalised."""
+    min_score = len(set(query.criteria)) if query.match_all else 0
     ranks: list[Rank] = []
     if after is None or after.certified:
-        ranks = scan_circle(query, words, True, query.radius, 0, after, limit)
+        ranks = scan_circle(query, words, True, query.radius, min_score, after, limit)
         after = None
     if len(ranks) < limit and not query.certified_only:
-        ranks += rank_uncertified_places(query, words, after, limit - len(ranks))
+        ranks += rank_uncertified_places(query, words, min_score, after, limit - len(ranks))
     return ranks
 
 
 def rank_uncertified_places(
-    query: PlaceQuery, words: Sequence[str], after: Rank | None, limit: int
+    query: PlaceQuery, words: Sequence[str], min_score: int, after: Rank | None, limit: int
 ) -> list[Rank]:
-    """Scan growing circles, since a dense area usually fills the page close to the origin."""
+    """Scan growing circles. Once the page is full, a more distant place needs a higher score."""
     max_score = after.score if after else len(set(query.criteria))
-    min_score = 0
-    for radius_km in (radius for radius in INNER_RADII_KM if radius < query.radius):
-        ranks = scan_circle(query, words, False, radius_km, min_score, after, limit)
+    inner_radii_km = [radius_km for radius_km in INNER_RADII_KM if radius_km < query.radius]
+    ranks: list[Rank] = []
+    for radius_km in (*inner_radii_km, query.radius):
         if len(ranks) == limit:
-            min_score = ranks[-1].score
-            # A more distant place would need a higher score to enter the page.
-            if min_score == max_score:
-                return ranks
-    return scan_circle(query, words, False, query.radius, min_score, after, limit)
+            min_score = ranks[-1].score + 1
+        if min_score > max_score:
+            break
+        higher_ranks = scan_circle(query, words, False, radius_km, min_score, after, limit)
+        lower_ranks = [rank for rank in ranks if rank.score < min_score]
+        ranks = (higher_ranks + lower_ranks)[:limit]
+    return ranks
 
 
 def scan_circle(
@@ -73,29 +76,23 @@ def scan_circle(
     after: Rank | None,
     limit: int,
 ) -> list[Rank]:
-    # PostgreSQL raises an underflow error when it squares a difference as small as 1e-200.
-    x, y, z = compute_unit_vector(round(query.lat, 12), round(query.lon, 12))
     conditions, parameters = build_filters(query.category, words)
+    parameters |= build_circle_parameters(query.lat, query.lon, radius_km * 1000)
     parameters |= {
-        **compute_bounding_box(query.lat, query.lon, radius_km * 1000)._asdict(),
         "certified": certified,
-        "x": x,
-        "y": y,
-        "z": z,
-        "max_squared_chord": convert_meters_to_squared_chord(radius_km * 1000),
+        # A place cannot score more than the number of criteria that it meets.
+        "yes_counts": format_integer_array(min(min_score, MAX_YES_COUNT), MAX_YES_COUNT),
         "mask": build_criteria_mask(query.criteria),
         "limit": limit,
     }
-    if query.match_all:
-        conditions.append("yes_mask & :mask = :mask")
-    elif min_score:
+    if min_score:
         conditions.append(f"{SCORE} >= :min_score")
         parameters["min_score"] = min_score
     if after:
         conditions.append(f"(-{SCORE}, {SQUARED_CHORD}, id) > (:negated_score, :chord, :id)")
         parameters.update(negated_score=-after.score, chord=after.squared_chord, id=after.place_id)
-    rows = db.session.execute(build_scan_statement(tuple(conditions)), parameters)
-    return [Rank(*row) for row in rows]
+    rows = db.session.connection().execute(build_scan_statement(tuple(conditions)), parameters)
+    return [Rank(*row) for row in rows.all()]
 
 
 def build_filters(
@@ -117,13 +114,37 @@ def build_filters(
     return conditions, parameters
 
 
+def build_circle_parameters(lat: float, lon: float, radius_meters: float) -> dict[str, object]:
+    box = compute_bounding_box(lat, lon, radius_meters)
+    # PostgreSQL raises an underflow error when it squares a difference as small as 1e-200.
+    x, y, z = compute_unit_vector(round(lat, 12), round(lon, 12))
+    return {
+        "lat_bands": format_integer_array(
+            math.floor(box.south * LAT_BANDS_PER_DEGREE),
+            math.floor(box.north * LAT_BANDS_PER_DEGREE),
+        ),
+        "west": box.west,
+        "east": box.east,
+        "x": x,
+        "y": y,
+        "z": z,
+        "max_squared_chord": convert_meters_to_squared_chord(radius_meters),
+    }
+
+
+def format_integer_array(first: int, last: int) -> str:
+    """An array literal, which psycopg sends several times faster than a list."""
+    return "{" + ",".join(map(str, range(first, last + 1))) + "}"
+
+
 @lru_cache(maxsize=256)
 def build_scan_statement(conditions: tuple[str, ...]) -> TextClause:
+    # The index is searched once for each listed value; BETWEEN would not narrow its later columns.
     return text(f"""
         SELECT certified, {SCORE} AS score, {SQUARED_CHORD} AS squared_chord, id
         FROM place
-        WHERE status = 'listed' AND certified = :certified
-            AND lat BETWEEN :south AND :north AND lon BETWEEN :west AND :east
+        WHERE status = 'listed' AND certified = :certified AND yes_count = ANY(:yes_counts)
+            AND lat_band = ANY(:lat_bands) AND lon BETWEEN :west AND :east
             AND {" AND ".join([*conditions, f"{SQUARED_CHORD} <= :max_squared_chord"])}
         ORDER BY score DESC, squared_chord, id
         LIMIT :limit

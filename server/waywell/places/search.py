@@ -76,8 +76,10 @@ def search_places(query: PlaceQuery) -> PlacePage:
 def build_summaries(ranks: Sequence[Rank], requested_mask: int) -> list[PlaceSummary]:
     if not ranks:
         return []
-    rows = db.session.execute(CARD_COLUMNS, {"place_ids": [rank.place_id for rank in ranks]})
-    cards = {row.id: row._asdict() for row in rows}
+    place_ids = [rank.place_id for rank in ranks]
+    result = db.session.connection().execute(CARD_COLUMNS, {"place_ids": place_ids})
+    column_names = list(result.keys())
+    cards = {row.id: dict(zip(column_names, row, strict=True)) for row in result.all()}
     summaries = []
     for rank in ranks:
         card = cards[rank.place_id]
