@@ -2,6 +2,8 @@ import clsx from 'clsx';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
+import {useIconScale} from '@/hooks/useIconScale';
+
 import {Icon, type IconName} from './Icon';
 import {Pressable} from './Pressable';
 import {Text} from './Text';
@@ -32,6 +34,7 @@ export function ChoiceRow({
   indicator,
   ...props
 }: ChoiceRowProps) {
+  const iconScale = useIconScale();
   return (
     <Pressable
       label={label}
@@ -45,7 +48,10 @@ export function ChoiceRow({
         <Text variant={isChecked || props.role === 'switch' ? 'label' : 'body'}>{label}</Text>
         {description && <Text variant="small">{description}</Text>}
       </View>
-      <View aria-hidden className={clsx('pointer-events-none', props.isDisabled && 'opacity-40')}>
+      <View
+        aria-hidden
+        className={clsx('pointer-events-none', props.isDisabled && 'opacity-40')}
+        style={props.role !== 'switch' && {transform: [{scale: iconScale}]}}>
         {indicator}
       </View>
     </Pressable>

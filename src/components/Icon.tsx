@@ -3,6 +3,7 @@ import {
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons';
 
+import {useIconScale} from '@/hooks/useIconScale';
 import type {ColorName} from '@/theme/tokens';
 import {useColors} from '@/theme/useColors';
 
@@ -17,5 +18,6 @@ interface IconProps {
 /** Decorative: the text or control beside it carries the meaning. */
 export function Icon({name, size = 24, color = 'heading'}: IconProps) {
   const colors = useColors();
-  return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[color]} />;
+  const scaledSize = Math.round(size * useIconScale());
+  return <MaterialDesignIcons aria-hidden name={name} size={scaledSize} color={colors[color]} />;
 }

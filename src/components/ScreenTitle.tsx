@@ -1,5 +1,6 @@
 import {type ComponentRef, useEffect, useRef} from 'react';
 
+import {useLayout} from '@/hooks/useLayout';
 import {useMoveFocus} from '@/hooks/useMoveFocus';
 
 import {Text, type TextProps} from './Text';
@@ -9,5 +10,8 @@ export function ScreenTitle({variant = 'title', ...props}: TextProps) {
   const ref = useRef<ComponentRef<typeof Text>>(null);
   const moveFocus = useMoveFocus();
   useEffect(() => moveFocus(ref), [moveFocus]);
-  return <Text ref={ref} role="heading" variant={variant} {...props} />;
+  // At the largest text sizes, a long word in the display variant is wider than a phone.
+  const {isCramped} = useLayout();
+  const fittedVariant = isCramped && variant === 'display' ? 'title' : variant;
+  return <Text ref={ref} role="heading" variant={fittedVariant} {...props} />;
 }

@@ -8,7 +8,10 @@ import {useBottomInset} from '@/hooks/useBottomInset';
 /** Keeps a focused field and its error above the footer that rides on the keyboard. */
 const KEYBOARD_CLEARANCE = 128;
 
-interface ScrollContentProps extends Pick<ScrollViewProps, 'refreshControl'> {
+interface ScrollContentProps extends Pick<
+  ScrollViewProps,
+  'onScroll' | 'refreshControl' | 'scrollEventThrottle'
+> {
   width?: 'reading' | 'page';
   /** Applies to the content column, for example `gap-6 px-5`. */
   className?: string;

@@ -10,7 +10,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({title, action}: SectionHeaderProps) {
   return (
-    <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+    <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
       <Text variant="title" className="shrink">
         {title}
       </Text>

@@ -64,11 +64,11 @@ export function buildNeedLines(place: CardPlace, getLabel: (id: string) => strin
     : [{icon: 'help-circle-outline', color: 'secondary', text: 'No access features confirmed'}];
 }
 
-function getKind(place: CardPlace): string {
+export function getKind(place: CardPlace): string {
   return place.subcategory ?? CATEGORIES[place.category].label;
 }
 
-function getLocality(place: CardPlace): string | null {
+export function getLocality(place: CardPlace): string | null {
   return place.city ?? (place.nearCity && `Near ${place.nearCity}`);
 }
 

@@ -12,7 +12,7 @@ import {CATEGORIES, CATEGORY_OPTIONS} from '@/utils/categories';
 /** Counts that divide the six categories evenly. */
 const COLUMN_COUNTS = [6, 3, 2];
 /** Fits "Services", the longest word, with the tile's padding and its share of the gutters. */
-const MINIMUM_COLUMN_WIDTH = 106;
+const MINIMUM_COLUMN_WIDTH = 116;
 
 export function CategoryTiles() {
   const navigation = useNavigation();

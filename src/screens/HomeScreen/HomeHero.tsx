@@ -66,7 +66,7 @@ export function HomeHero() {
               Café, museum, pharmacy…
             </Text>
           </Pressable>
-          <View className="flex-row flex-wrap gap-2">
+          <View className="flex-row flex-wrap content-stretch gap-2">
             <HeroButton
               label="Near me"
               icon="crosshairs-gps"

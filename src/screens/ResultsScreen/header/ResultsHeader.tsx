@@ -37,7 +37,7 @@ export function ResultsHeader({
         <BackButton />
         <SearchField
           label="Search places"
-          placeholder={isCramped ? 'Search' : 'Name or type of place'}
+          placeholder={isCramped ? 'Search' : 'Search places'}
           autoFocus={shouldFocusSearch && !search.isLocationMissing}
           value={search.text}
           onChangeText={search.setText}

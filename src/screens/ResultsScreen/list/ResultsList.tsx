@@ -13,11 +13,17 @@ import {ResultsSummary} from './ResultsSummary';
 
 interface ResultsListProps {
   search: PlaceSearchState;
+  shouldFocusTitle: boolean;
   onOpenPlace: (place: PlaceSummary) => void;
   onChangeLocation: () => void;
 }
 
-export function ResultsList({search, onOpenPlace, onChangeLocation}: ResultsListProps) {
+export function ResultsList({
+  search,
+  shouldFocusTitle,
+  onOpenPlace,
+  onChangeLocation,
+}: ResultsListProps) {
   const listRef = useRef<FlashListRef<PlaceSummary>>(null);
   const {query, request} = search;
 
@@ -38,7 +44,13 @@ export function ResultsList({search, onOpenPlace, onChangeLocation}: ResultsList
         query={query}
         renderItem={renderItem}
         errorTitle={SEARCH_FAILED_MESSAGE}
-        ListHeaderComponent={<ResultsSummary search={search} onChangeLocation={onChangeLocation} />}
+        ListHeaderComponent={
+          <ResultsSummary
+            shouldFocusTitle={shouldFocusTitle}
+            search={search}
+            onChangeLocation={onChangeLocation}
+          />
+        }
         emptyState={<NoResults search={search} onChangeLocation={onChangeLocation} />}
       />
     </View>

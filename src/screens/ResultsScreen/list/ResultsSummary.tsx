@@ -10,18 +10,21 @@ import type {PlaceSearchState} from '../usePlaceSearch';
 
 interface ResultsSummaryProps {
   search: PlaceSearchState;
+  /** False when the screen opens with the search field focused. */
+  shouldFocusTitle: boolean;
   onChangeLocation: () => void;
 }
 
-export function ResultsSummary({search, onChangeLocation}: ResultsSummaryProps) {
+export function ResultsSummary({search, shouldFocusTitle, onChangeLocation}: ResultsSummaryProps) {
+  const Title = shouldFocusTitle ? ScreenTitle : Text;
   const resultCount = formatResultCount(search);
   const isEmpty = search.query.data?.pages[0]?.items.length === 0;
   return (
     <View className="px-5 pt-1.5">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <ScreenTitle variant="heading" className="shrink">
+        <Title variant="heading" className="shrink">
           {formatResultsTitle(search)}
-        </ScreenTitle>
+        </Title>
         <Button
           label="Change"
           accessibleLabel="Change location"
