@@ -12,7 +12,8 @@ export const reviewKeys = {
   ofTarget: ({targetType, targetId}: Target) => ['reviews', targetType, targetId] as const,
 };
 
-export function createReviewsQuery(client: ApiClient, target: Target) {
+export function createReviewsQuery(client: ApiClient, {targetType, targetId}: Target) {
+  const target = {targetType, targetId};
   return infiniteQueryOptions({
     queryKey: reviewKeys.ofTarget(target),
     queryFn: async ({pageParam, signal}) =>
@@ -32,7 +33,12 @@ export function createMyReviewsQuery(client: ApiClient, userId: string | null) {
 }
 
 /** The member's review of `target`, or null. */
-export function createOwnReviewQuery(client: ApiClient, userId: string | null, target: Target) {
+export function createOwnReviewQuery(
+  client: ApiClient,
+  userId: string | null,
+  {targetType, targetId}: Target,
+) {
+  const target = {targetType, targetId};
   return queryOptions({
     queryKey: [...reviewKeys.mine, userId, target],
     queryFn: async ({signal}) =>

@@ -6,6 +6,10 @@ export interface Target {
   targetId: string;
 }
 
+export interface NamedTarget extends Target {
+  targetName?: string;
+}
+
 export function getTargetKey({targetType, targetId}: Target): string {
   return `${targetType}:${targetId}`;
 }

@@ -1,6 +1,5 @@
-import dayjs from 'dayjs';
-
 import {useIsOnline} from '@/hooks/useIsOnline';
+import {formatFetchTime} from '@/offline/offlineText';
 import {OFFLINE_MESSAGE} from '@/offline/useRequireOnline';
 
 import {Notice} from './Notice';
@@ -12,11 +11,6 @@ interface OfflineBannerProps {
   isStale?: boolean;
   onRetry?: () => void;
   className?: string;
-}
-
-function formatFetchTime(fetchedAt: number): string {
-  const time = dayjs(fetchedAt);
-  return time.format(time.isSame(dayjs(), 'day') ? 'HH:mm' : 'D MMM YYYY, HH:mm');
 }
 
 /** Renders nothing while the device is online and the data is fresh. */

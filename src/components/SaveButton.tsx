@@ -1,4 +1,4 @@
-import type {Target} from '@/api/targets';
+import type {NamedTarget} from '@/api/targets';
 import {useIsOnline} from '@/hooks/useIsOnline';
 import {useSavedState} from '@/hooks/useSavedState';
 import {OFFLINE_MESSAGE} from '@/offline/useRequireOnline';
@@ -6,12 +6,8 @@ import {useRequireMember} from '@/session/useRequireMember';
 
 import {IconButton} from './IconButton';
 
-interface SaveButtonProps extends Target {
-  /** Tells the buttons of a list apart for screen readers. */
-  targetName?: string;
-}
-
-export function SaveButton({targetType, targetId, targetName}: SaveButtonProps) {
+/** `targetName` tells the buttons of a list apart for screen readers. */
+export function SaveButton({targetType, targetId, targetName}: NamedTarget) {
   const {isSaved, setIsSaved} = useSavedState({targetType, targetId});
   const requireMember = useRequireMember();
   const isOnline = useIsOnline();

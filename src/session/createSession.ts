@@ -29,7 +29,9 @@ export interface Session {
   /** Reads the keychain at start-up. */
   restore(): Promise<void>;
   start(token: string): Promise<Profile>;
-  /** Removes the token and everything of the member from the device, also offline. */
+  /** Removes the token and everything of the member from the device. */
+  clearDevice(): Promise<void>;
+  /** Clears the device, also offline, and asks the server to revoke the token. */
   signOut(): Promise<void>;
 }
 
@@ -46,6 +48,15 @@ export function createSession(dependencies: SessionDependencies): Session {
     queryClient.removeQueries({queryKey: PROFILE_KEY});
     queryClient.removeQueries({queryKey: SAVED_ITEMS_KEY});
     queryClient.removeQueries({type: 'inactive'});
+  }
+
+  async function clearDevice(): Promise<void> {
+    await device.tokenStorage.clearToken();
+    clearMemberData();
+    atomStore.set(chosenCityAtom, null);
+    atomStore.set(prefersCityAtom, false);
+    queryClient.getMutationCache().clear();
+    void queryClient.resetQueries();
   }
 
   /** Open screens keep their queries, so that a draft survives until the next sign-in. */
@@ -108,14 +119,11 @@ export function createSession(dependencies: SessionDependencies): Session {
       return profile;
     },
 
+    clearDevice,
+
     signOut: async () => {
       const token = await device.tokenStorage.getToken();
-      await device.tokenStorage.clearToken();
-      clearMemberData();
-      atomStore.set(chosenCityAtom, null);
-      atomStore.set(prefersCityAtom, false);
-      queryClient.getMutationCache().clear();
-      void queryClient.resetQueries();
+      await clearDevice();
       if (token) {
         // Not awaited: an unreachable server must not keep a member signed in on a shared phone.
         void signOut({client: apiClient, auth: token, throwOnError: false});

@@ -1,0 +1,54 @@
+import {useForm} from 'react-hook-form';
+
+import {useIsOnline} from '@/hooks/useIsOnline';
+import {useProfile} from '@/session/useSession';
+import {useUpdateProfile} from '@/session/useUpdateProfile';
+import {createLengthRule} from '@/utils/createLengthRule';
+
+import {Button} from '../Button';
+import {SubmitError} from '../form/SubmitError';
+import {TextField} from '../form/TextField';
+import {AccountStep} from './AccountStep';
+
+const NAME_RULE = createLengthRule(2, 40, 'Use 2 to 40 characters for your name.');
+
+interface DisplayNameStepProps {
+  submitLabel: string;
+  onSaved: () => void;
+}
+
+export function DisplayNameStep({submitLabel, onSaved}: DisplayNameStepProps) {
+  const displayName = useProfile()?.displayName ?? '';
+  const isOnline = useIsOnline();
+  const update = useUpdateProfile();
+  const {control, handleSubmit} = useForm({defaultValues: {displayName}});
+  const submitName = handleSubmit(values => update.mutate(values, {onSuccess: onSaved}));
+
+  return (
+    <AccountStep
+      illustration="wavingHand"
+      title="What should we call you?"
+      message="Everyone can see this name beside your reviews. A first name or a nickname is fine."
+      footer={
+        <Button
+          label={submitLabel}
+          isDisabled={!isOnline}
+          isLoading={update.isPending}
+          onPress={submitName}
+        />
+      }>
+      <TextField
+        control={control}
+        name="displayName"
+        rules={NAME_RULE}
+        label="Display name"
+        characterLimit={40}
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="done"
+        onSubmitEditing={submitName}
+      />
+      <SubmitError error={update.error} />
+    </AccountStep>
+  );
+}

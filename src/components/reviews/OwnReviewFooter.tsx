@@ -1,0 +1,79 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {useState} from 'react';
+import {View} from 'react-native';
+
+import {useApiClient} from '@/api/apiClient';
+import {getErrorMessage} from '@/api/errors';
+import {type MyReview, type ReviewDetail, deleteReview} from '@/api/generated';
+import {invalidateReviews} from '@/api/reviewQueries';
+import {useIsOnline} from '@/hooks/useIsOnline';
+import {useToast} from '@/hooks/useToast';
+import {ConfirmationSheet} from '@/modals/ConfirmationSheet';
+
+import {Button} from '../Button';
+import {Notice} from '../Notice';
+
+/** The author's view of a review: why it is hidden, Edit and Delete. */
+export function OwnReviewFooter({review}: {review: ReviewDetail & Partial<MyReview>}) {
+  const {id, targetType, targetId, targetName, rejectReason} = review;
+  const client = useApiClient();
+  const queryClient = useQueryClient();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const showToast = useToast();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const subject = targetName ? `your review of ${targetName}` : 'your review';
+
+  const deletion = useMutation({
+    mutationFn: () => deleteReview({client, path: {review_id: id}}),
+    onSuccess: () => showToast('Review deleted'),
+    onError: error => showToast(getErrorMessage(error)),
+    onSettled: () => {
+      setIsConfirming(false);
+      invalidateReviews(queryClient, review);
+    },
+  });
+
+  return (
+    <View className="gap-3">
+      {rejectReason && (
+        <Notice
+          tone="warning"
+          icon="eye-off-outline"
+          message={`A moderator hid this review, so only you can see it. Reason: ${rejectReason}`}
+        />
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          label="Edit"
+          accessibleLabel={`Edit ${subject}`}
+          icon="pencil-outline"
+          variant="secondary"
+          size="compact"
+          isDisabled={!isOnline}
+          onPress={() => navigation.navigate('ReviewEditor', {targetType, targetId, targetName})}
+        />
+        <Button
+          label="Delete"
+          accessibleLabel={`Delete ${subject}`}
+          icon="trash-can-outline"
+          variant="secondary"
+          size="compact"
+          isDisabled={!isOnline}
+          onPress={() => setIsConfirming(true)}
+        />
+      </View>
+      <ConfirmationSheet
+        isOpen={isConfirming}
+        title="Delete your review?"
+        message="Its text and ratings will be removed for everyone. This cannot be undone."
+        confirmLabel="Delete review"
+        isDestructive
+        isLoading={deletion.isPending}
+        onConfirm={() => deletion.mutate()}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,72 @@
+import {useMutation} from '@tanstack/react-query';
+import {useState} from 'react';
+
+import {useApiClient} from '@/api/apiClient';
+import {getErrorMessage} from '@/api/errors';
+import {deleteAccount} from '@/api/generated';
+import {MenuRow} from '@/components/MenuRow';
+import {SectionBand} from '@/components/SectionBand';
+import {useToast} from '@/hooks/useToast';
+import {ConfirmationSheet} from '@/modals/ConfirmationSheet';
+import {useRequireOnline} from '@/offline/useRequireOnline';
+import {useSessionActions} from '@/session/SessionProvider';
+
+export function AccountRows() {
+  const client = useApiClient();
+  const session = useSessionActions();
+  const showToast = useToast();
+  const requireOnline = useRequireOnline();
+  const [openSheet, setOpenSheet] = useState<'signOut' | 'deletion' | null>(null);
+
+  const signOut = useMutation({
+    mutationFn: session.signOut,
+    onSuccess: () => showToast('You are signed out'),
+  });
+  const deletion = useMutation({
+    mutationFn: async () => {
+      await deleteAccount({client});
+      await session.clearDevice();
+    },
+    onSuccess: () => showToast('Your account has been deleted'),
+  });
+
+  function closeSheet() {
+    setOpenSheet(null);
+    signOut.reset();
+    deletion.reset();
+  }
+
+  return (
+    <>
+      <SectionBand />
+      <MenuRow icon="logout" label="Sign out" onPress={() => setOpenSheet('signOut')} />
+      <MenuRow
+        icon="trash-can-outline"
+        label="Delete account"
+        isDestructive
+        onPress={() => requireOnline(() => setOpenSheet('deletion'))}
+      />
+      <ConfirmationSheet
+        isOpen={openSheet === 'signOut'}
+        title="Sign out?"
+        message="Your needs, saved places and recent searches will be removed from this device. Your needs and saved places come back when you sign in."
+        confirmLabel="Sign out"
+        isLoading={signOut.isPending}
+        errorMessage={signOut.error && getErrorMessage(signOut.error)}
+        onConfirm={() => signOut.mutate()}
+        onCancel={closeSheet}
+      />
+      <ConfirmationSheet
+        isOpen={openSheet === 'deletion'}
+        title="Delete your account?"
+        message="We will erase your e-mail address, name, needs and saved items. Your reviews and events stay, without your name. This cannot be undone."
+        confirmLabel="Delete account"
+        isDestructive
+        isLoading={deletion.isPending}
+        errorMessage={deletion.error && getErrorMessage(deletion.error)}
+        onConfirm={() => deletion.mutate()}
+        onCancel={closeSheet}
+      />
+    </>
+  );
+}

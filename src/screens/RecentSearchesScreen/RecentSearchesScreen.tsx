@@ -1,0 +1,47 @@
+import {useState} from 'react';
+
+import {EmptyState} from '@/components/EmptyState';
+import {MenuRow} from '@/components/MenuRow';
+import {Screen} from '@/components/Screen';
+import {StoredList} from '@/components/StoredList';
+import {Text} from '@/components/Text';
+import {useDevice} from '@/device';
+import type {RootScreenProps} from '@/navigation/routes';
+import {formatFetchTime, formatSearchFilters, formatSearchTitle} from '@/offline/offlineText';
+import {listResultSets} from '@/offline/resultSets';
+
+/** Reaches every stored result set, also from another position or without one. */
+export function RecentSearchesScreen({navigation}: RootScreenProps<'RecentSearches'>) {
+  const {storage} = useDevice();
+  const [entries] = useState(() => listResultSets(storage));
+
+  return (
+    <Screen title="Recent searches">
+      <StoredList
+        data={entries}
+        renderItem={({item: {search, fetchedAt}}) => (
+          <MenuRow
+            icon="history"
+            label={formatSearchTitle(search)}
+            description={`${formatSearchFilters(search)} · ${formatFetchTime(fetchedAt)}`}
+            onPress={() => navigation.navigate('StoredResults', {search})}
+          />
+        )}
+        ListHeaderComponent={
+          entries.length > 0 ? (
+            <Text color="secondary" className="px-5 pb-2 pt-1">
+              Your last 20 searches stay on this device, for when you have no signal.
+            </Text>
+          ) : null
+        }
+        ListEmptyComponent={
+          <EmptyState
+            illustration="magnifier"
+            title="No recent searches"
+            message="Your last 20 searches will stay here, for when you have no signal."
+          />
+        }
+      />
+    </Screen>
+  );
+}

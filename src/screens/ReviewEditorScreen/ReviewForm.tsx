@@ -1,0 +1,130 @@
+import {Controller, useForm} from 'react-hook-form';
+import {View} from 'react-native';
+
+import {getErrorStatus} from '@/api/errors';
+import type {MyReview, ReviewContent} from '@/api/generated';
+import type {NamedTarget} from '@/api/targets';
+import {Button} from '@/components/Button';
+import {Notice} from '@/components/Notice';
+import {Screen} from '@/components/Screen';
+import {ScrollContent} from '@/components/ScrollContent';
+import {SectionBand} from '@/components/SectionBand';
+import {Text} from '@/components/Text';
+import {Field} from '@/components/form/Field';
+import {SubmitError} from '@/components/form/SubmitError';
+import {TextField} from '@/components/form/TextField';
+import {NeedsChecklist} from '@/components/needs/NeedsChecklist';
+import {useIsOnline} from '@/hooks/useIsOnline';
+import {useToast} from '@/hooks/useToast';
+import {LeaveDraftGuard} from '@/modals/LeaveDraftGuard';
+import {createLengthRule} from '@/utils/createLengthRule';
+
+import {RatingField} from './RatingField';
+import {useSaveReview} from './useSaveReview';
+
+const MAXIMUM_TEXT_LENGTH = 2000;
+const TEXT_RULE = createLengthRule(
+  10,
+  MAXIMUM_TEXT_LENGTH,
+  'Write between 10 and 2,000 characters.',
+);
+
+interface ReviewFormProps {
+  target: NamedTarget;
+  existingReview: MyReview | null;
+}
+
+export function ReviewForm({target, existingReview}: ReviewFormProps) {
+  const isOnline = useIsOnline();
+  const showToast = useToast();
+  const save = useSaveReview(target, existingReview?.id);
+  const {control, handleSubmit, formState} = useForm<Required<ReviewContent>>({
+    defaultValues: {
+      rating: existingReview?.rating ?? 0,
+      accessRating: existingReview?.accessRating ?? 0,
+      text: existingReview?.text ?? '',
+      // Never filled from the profile: a review is public, and needs are health data.
+      criteriaExperienced: existingReview?.criteriaExperienced ?? [],
+    },
+  });
+  const targetName = target.targetName ?? existingReview?.targetName;
+
+  const saveReview = handleSubmit(
+    content => save.mutate(content),
+    errors => {
+      // A rating cannot take keyboard focus, so its error may be scrolled out of sight.
+      if (errors.rating || errors.accessRating) {
+        showToast('Choose both ratings, at the top of the form.');
+      }
+    },
+  );
+
+  return (
+    <Screen
+      title={existingReview ? 'Edit your review' : 'Write a review'}
+      isModal
+      footer={
+        <>
+          {getErrorStatus(save.error) === 409 ? (
+            <Notice
+              tone="warning"
+              message={`You have already reviewed this ${target.targetType}. Save again to replace that review.`}
+              isAnnounced
+            />
+          ) : (
+            <SubmitError error={save.error} />
+          )}
+          <Button
+            label="Save review"
+            isDisabled={!isOnline}
+            isLoading={save.isPending}
+            onPress={saveReview}
+          />
+        </>
+      }>
+      <ScrollContent>
+        <View className="gap-5 px-5 pb-6 pt-1">
+          {targetName && <Text variant="display">{targetName}</Text>}
+          <RatingField
+            control={control}
+            name="rating"
+            label="Overall rating"
+            hint="How was your visit?"
+            requiredMessage="Choose an overall rating."
+          />
+          <RatingField
+            control={control}
+            name="accessRating"
+            label="Accessibility rating"
+            hint="How well did it work for you?"
+            requiredMessage="Choose an accessibility rating."
+          />
+          <TextField
+            control={control}
+            name="text"
+            rules={TEXT_RULE}
+            label="Your review"
+            hint="What would you have wanted to know before you went?"
+            characterLimit={MAXIMUM_TEXT_LENGTH}
+            multiline
+          />
+        </View>
+        <SectionBand />
+        <View className="px-5 pt-6">
+          <Field
+            label="What did you experience? (optional)"
+            hint="Tick what you found there. Everyone can see this on your review, so we never fill it in from your needs.">
+            <Controller
+              control={control}
+              name="criteriaExperienced"
+              render={({field}) => (
+                <NeedsChecklist selectedIds={field.value} onChange={field.onChange} isCompact />
+              )}
+            />
+          </Field>
+        </View>
+      </ScrollContent>
+      <LeaveDraftGuard hasDraft={formState.isDirty} isFinished={save.isSuccess} />
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {View} from 'react-native';
+
+import type {CriterionValue, PlaceDetail, SavedItemDetail} from '@/api/generated';
+import {SaveButton} from '@/components/SaveButton';
+import {EventCard} from '@/components/events/EventCard';
+import {PlaceCard} from '@/components/places/PlaceCard';
+import type {CardPlace} from '@/components/places/placeCardContent';
+import {useProfile} from '@/session/useSession';
+
+const STATUS_WARNINGS = {
+  listed: undefined,
+  unlisted: 'No longer listed',
+  closed: 'Closed for good',
+};
+const HIGHLIGHT_COUNT = 3;
+
+/** Groups the place's stored values by the member's needs, as a search result would. */
+function buildCardPlace(place: PlaceDetail, neededIds: string[]): CardPlace {
+  const listIds = (value: CriterionValue) =>
+    place.criteria.filter(fact => fact.value === value).map(fact => fact.criterionId);
+  const listNeededIds = (value: CriterionValue) =>
+    listIds(value).filter(id => neededIds.includes(id));
+  return {
+    ...place,
+    metCriteriaIds: listNeededIds('yes'),
+    unmetCriteriaIds: listNeededIds('no'),
+    unknownCriteriaIds: listNeededIds('unknown'),
+    highlightCriteriaIds: listIds('yes').slice(0, HIGHLIGHT_COUNT),
+  };
+}
+
+export const SavedItemRow = memo(function SavedItemRow({item}: {item: SavedItemDetail}) {
+  const navigation = useNavigation();
+  const neededIds = useProfile()?.criteriaIds ?? [];
+  const {place, event, targetType, targetId} = item;
+  const saveButton = (
+    <SaveButton
+      targetType={targetType}
+      targetId={targetId}
+      targetName={place?.name ?? event?.title}
+    />
+  );
+
+  if (place) {
+    return (
+      <PlaceCard
+        place={buildCardPlace(place, neededIds)}
+        warning={STATUS_WARNINGS[place.status]}
+        action={saveButton}
+        onPress={() => navigation.navigate('PlaceDetail', {placeId: place.id})}
+      />
+    );
+  }
+  return (
+    <View className="flex-row items-start pr-2">
+      <View className="-mr-4 flex-1">{event && <EventCard event={event} />}</View>
+      <View className="pt-2">{saveButton}</View>
+    </View>
+  );
+});
