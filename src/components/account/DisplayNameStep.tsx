@@ -3,14 +3,14 @@ import {useForm} from 'react-hook-form';
 import {useIsOnline} from '@/hooks/useIsOnline';
 import {useProfile} from '@/session/useSession';
 import {useUpdateProfile} from '@/session/useUpdateProfile';
-import {createLengthRule} from '@/utils/createLengthRule';
+import {buildLengthRule} from '@/utils/buildLengthRule';
 
 import {Button} from '../Button';
 import {SubmitError} from '../form/SubmitError';
 import {TextField} from '../form/TextField';
 import {AccountStep} from './AccountStep';
 
-const NAME_RULE = createLengthRule(2, 40, 'Use 2 to 40 characters for your name.');
+const NAME_RULE = buildLengthRule(2, 40, 'Use at least 2 characters.');
 
 interface DisplayNameStepProps {
   submitLabel: string;

@@ -9,6 +9,7 @@ import {SectionBand} from '@/components/SectionBand';
 import {useProfile, useSession} from '@/session/useSession';
 
 import {AccountRows} from './AccountRows';
+import {ContributionRows} from './ContributionRows';
 import {MemberCard} from './MemberCard';
 import {NeedsSection} from './NeedsSection';
 import {VisitorCard} from './VisitorCard';
@@ -26,13 +27,7 @@ export function ProfileScreen() {
         {!profile && (isRestoring ? <ListSkeleton rowCount={1} /> : <VisitorCard />)}
         <NeedsSection />
         <SectionBand />
-        {profile && (
-          <MenuRow
-            icon="star-outline"
-            label="My reviews"
-            onPress={() => navigation.navigate('MyReviews')}
-          />
-        )}
+        {profile && <ContributionRows />}
         <MenuRow
           icon="history"
           label="Recent searches"

@@ -17,17 +17,13 @@ import {NeedsChecklist} from '@/components/needs/NeedsChecklist';
 import {useIsOnline} from '@/hooks/useIsOnline';
 import {useToast} from '@/hooks/useToast';
 import {LeaveDraftGuard} from '@/modals/LeaveDraftGuard';
-import {createLengthRule} from '@/utils/createLengthRule';
+import {buildLengthRule} from '@/utils/buildLengthRule';
 
 import {RatingField} from './RatingField';
 import {useSaveReview} from './useSaveReview';
 
 const MAXIMUM_TEXT_LENGTH = 2000;
-const TEXT_RULE = createLengthRule(
-  10,
-  MAXIMUM_TEXT_LENGTH,
-  'Write between 10 and 2,000 characters.',
-);
+const TEXT_RULE = buildLengthRule(10, MAXIMUM_TEXT_LENGTH, 'Write at least 10 characters.');
 
 interface ReviewFormProps {
   target: NamedTarget;
