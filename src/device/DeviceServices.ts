@@ -62,6 +62,8 @@ export interface ShareService {
 
 export interface Destination extends Coordinates {
   name: string;
+  /** Set when the coordinates are only approximate: the map app then looks this text up. */
+  address?: string;
 }
 
 /** Each method rejects when no installed app can handle the request. */

@@ -35,15 +35,20 @@ export function PreviewMapView({
   initialRegion,
   pins,
   userPosition,
+  bottomInset = 0,
   onPinPress,
   onPress,
   onRegionChange,
 }: MapViewProps) {
   const containerRef = useRef<HTMLDivElement>(null);
   const hasDraggedRef = useRef(false);
-  const [size, setSize] = useState<Size>({width: 1, height: 1});
+  const [containerSize, setContainerSize] = useState<Size>({width: 1, height: 1});
   const [region, setRegion] = useState<MapRegion>(initialRegion);
   const [gestureCamera, setGestureCamera] = useState<Camera | null>(null);
+  const size = {
+    width: containerSize.width,
+    height: Math.max(containerSize.height - bottomInset, 1),
+  };
   const camera = gestureCamera ?? fitCamera(region, size);
 
   useImperativeHandle(ref, () => ({
@@ -57,7 +62,7 @@ export function PreviewMapView({
     const observer = new ResizeObserver(([entry]) => {
       // A hidden screen measures zero.
       if (entry && entry.contentRect.width * entry.contentRect.height > 0) {
-        setSize(entry.contentRect);
+        setContainerSize(entry.contentRect);
       }
     });
     observer.observe(containerRef.current!);
@@ -72,7 +77,7 @@ export function PreviewMapView({
   useEffect(() => {
     const timer = setTimeout(() => reportRegion(), SETTLE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [region, gestureCamera, size]);
+  }, [region, gestureCamera, containerSize]);
 
   function panCamera({buttons, movementX, movementY}: PointerEvent): void {
     if (buttons === 1 && (movementX !== 0 || movementY !== 0)) {

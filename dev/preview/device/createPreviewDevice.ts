@@ -45,7 +45,9 @@ function pickPhoto(): Promise<PickedPhoto | null> {
 }
 
 function moveFocus(instance: HostInstance): void {
-  if (instance instanceof HTMLElement) {
+  // On a phone, screen-reader focus does not take the keyboard from a field.
+  const isTyping = document.activeElement?.matches('input, textarea');
+  if (instance instanceof HTMLElement && !isTyping) {
     if (!instance.hasAttribute('tabindex')) {
       instance.tabIndex = -1;
     }

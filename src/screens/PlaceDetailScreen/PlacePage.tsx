@@ -1,0 +1,72 @@
+import {type ReactNode, useState} from 'react';
+import {View} from 'react-native';
+
+import type {PlaceDetail} from '@/api/generated';
+import {Screen} from '@/components/Screen';
+import {ScrollContent} from '@/components/ScrollContent';
+import {SectionBand} from '@/components/SectionBand';
+import {ReviewsSection} from '@/components/reviews/ReviewsSection';
+import {useExperiencedCounts} from '@/hooks/useExperiencedCounts';
+import {useLayout} from '@/hooks/useLayout';
+
+import {PlaceActions} from './components/PlaceActions';
+import {PlaceHeader} from './components/PlaceHeader';
+import {AccessibilitySection} from './sections/AccessibilitySection';
+import {NeedsSection} from './sections/NeedsSection';
+import {OverviewSection} from './sections/OverviewSection';
+
+const NAME_HIDDEN_OFFSET = 64;
+
+interface PlacePageProps {
+  place: PlaceDetail;
+  distanceMeters?: number;
+  /** Says that `place` came from the cache. */
+  banner: ReactNode;
+}
+
+export function PlacePage({place, distanceMeters, banner}: PlacePageProps) {
+  const {isWide, isCramped} = useLayout();
+  const [isScrolled, setIsScrolled] = useState(false);
+  // Large text would make a fixed bar cover a third of the screen.
+  const hasFooter = !isWide && !isCramped;
+  const experiencedCounts = useExperiencedCounts({targetType: 'place', targetId: place.id});
+
+  const overview = (
+    <View className="gap-4 px-5 pb-4">
+      {banner}
+      <OverviewSection place={place} distanceMeters={distanceMeters} />
+      {!hasFooter && <PlaceActions place={place} />}
+    </View>
+  );
+
+  return (
+    <Screen
+      header={<PlaceHeader place={place} isNameVisible={isScrolled && !isWide} />}
+      footer={hasFooter && <PlaceActions place={place} />}>
+      <View className="w-full max-w-page flex-1 flex-row self-center">
+        {isWide && (
+          <View className="w-[46%] border-r border-divider">
+            <ScrollContent>{overview}</ScrollContent>
+          </View>
+        )}
+        <View className="flex-1">
+          <ScrollContent
+            scrollEventThrottle={100}
+            onScroll={({nativeEvent}) =>
+              setIsScrolled(nativeEvent.contentOffset.y > NAME_HIDDEN_OFFSET)
+            }>
+            {!isWide && overview}
+            {!isWide && <SectionBand />}
+            <NeedsSection place={place} experiencedCounts={experiencedCounts} />
+            <SectionBand />
+            <AccessibilitySection place={place} experiencedCounts={experiencedCounts} />
+            <SectionBand />
+            <View className="pt-5">
+              <ReviewsSection targetType="place" targetId={place.id} targetName={place.name} />
+            </View>
+          </ScrollContent>
+        </View>
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import clsx from 'clsx';
+import {useState} from 'react';
+import {View} from 'react-native';
+
+import type {PlaceFact} from '@/api/generated';
+import {Icon} from '@/components/Icon';
+import {Pressable} from '@/components/Pressable';
+import {Text} from '@/components/Text';
+
+import {type ExperiencedCounts, hasInformation} from '../placeFacts';
+import {FactRow} from './FactRow';
+
+interface FactGroupProps {
+  title: string;
+  facts: PlaceFact[];
+  experiencedCounts: ExperiencedCounts;
+}
+
+export function FactGroup({title, facts, experiencedCounts}: FactGroupProps) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleFacts = facts.filter(fact => hasInformation(fact, experiencedCounts));
+  const foldedFacts = facts.filter(fact => !visibleFacts.includes(fact));
+  const hasVisibleFacts = visibleFacts.length > 0;
+
+  const renderFact = (fact: PlaceFact) => (
+    <FactRow
+      key={fact.criterionId}
+      fact={fact}
+      reviewerCount={experiencedCounts[fact.criterionId]}
+    />
+  );
+
+  return (
+    <View className="border-b border-divider py-1.5">
+      <View
+        className={clsx(
+          !hasVisibleFacts && 'flex-row flex-wrap items-center justify-between gap-x-3',
+        )}>
+        <Text variant="strong" role="heading" className="shrink py-2.5">
+          {title}
+        </Text>
+        {visibleFacts.map(renderFact)}
+        {foldedFacts.length > 0 && (
+          <Pressable
+            role="button"
+            label={`${foldedFacts.length} unknown in ${title}`}
+            aria-expanded={isExpanded}
+            onPress={() => setIsExpanded(!isExpanded)}
+            className="flex-row items-center justify-end gap-1">
+            <Text variant="smallLabel" color="secondary">
+              {`${foldedFacts.length} unknown`}
+            </Text>
+            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={22} color="secondary" />
+          </Pressable>
+        )}
+      </View>
+      {isExpanded && foldedFacts.map(renderFact)}
+    </View>
+  );
+}
