@@ -49,7 +49,10 @@ export function createArticleHandlers(articles = [createArticleDetail()]): FakeH
     defineHandler<GetArticleData, GetArticleResponse>('GET', '/articles/{article_id}', ({path}) => {
       const article = articles.find(({id}) => id === path.article_id);
       if (!article) {
-        throw new FakeApiError(404, {code: 'not_found', message: 'We could not find that article.'});
+        throw new FakeApiError(404, {
+          code: 'not_found',
+          message: 'We could not find that article.',
+        });
       }
       return article;
     }),

@@ -13,10 +13,9 @@ test('a festival is summarised by its first and last days', () => {
 });
 
 test('the full schedule of an event over several days names both dates', () => {
-  expect(formatScheduleLines({localStart: '2027-07-10T22:00', localEnd: '2027-07-11T02:00'})).toEqual([
-    'Saturday 10 July 2027, 22:00',
-    'to Sunday 11 July 2027, 02:00',
-  ]);
+  expect(
+    formatScheduleLines({localStart: '2027-07-10T22:00', localEnd: '2027-07-11T02:00'}),
+  ).toEqual(['Saturday 10 July 2027, 22:00', 'to Sunday 11 July 2027, 02:00']);
 });
 
 test('a time zone is named after its city', () => {

@@ -18,6 +18,8 @@ interface DecisionButtonsProps {
   version?: number;
   commonReasons: readonly string[];
   onApprove: () => Promise<unknown>;
+  /** Replaces the button's action, for an approval that the caller confirms and sends itself. */
+  onApprovePress?: () => void;
   onReject: (reason: string) => Promise<unknown>;
 }
 
@@ -27,6 +29,7 @@ export function DecisionButtons({
   version,
   commonReasons,
   onApprove,
+  onApprovePress,
   onReject,
 }: DecisionButtonsProps) {
   const isOnline = useIsOnline();
@@ -47,6 +50,10 @@ export function DecisionButtons({
     }
   });
   useEffect(() => () => explainClosedSheet(), []);
+
+  function sendApproval() {
+    decision.mutate({send: onApprove, successMessage: `Approved: ${subject}`});
+  }
 
   function acknowledgeEdit() {
     setReadVersion(version);
@@ -81,7 +88,7 @@ export function DecisionButtons({
           size="compact"
           isDisabled={isDisabled}
           isLoading={decision.isPending && !isSheetOpen}
-          onPress={() => decision.mutate({send: onApprove, successMessage: `Approved: ${subject}`})}
+          onPress={onApprovePress ?? sendApproval}
         />
       </ButtonRow>
       <RejectionSheet

@@ -44,6 +44,7 @@ export function RejectionSheet({
           <Button label="Cancel" variant="secondary" onPress={onClose} />
           <Button
             label="Reject"
+            accessibleLabel="Reject with this reason"
             variant="danger"
             isLoading={isLoading}
             onPress={handleSubmit(({reason}) => onReject(reason.trim()))}

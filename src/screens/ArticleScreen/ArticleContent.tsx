@@ -7,20 +7,14 @@ import {ScreenTitle} from '@/components/ScreenTitle';
 import {SectionBand} from '@/components/SectionBand';
 import {Text} from '@/components/Text';
 import {formatPublicationDate} from '@/components/articles/formatPublicationDate';
-import {useDevice} from '@/device';
-import {useToast} from '@/hooks/useToast';
+import {useLinks} from '@/hooks/useLinks';
 
 import {ArticleBlockView} from './ArticleBlockView';
 import {collectLinks} from './collectLinks';
 
 export function ArticleContent({article}: {article: ArticleDetail}) {
-  const device = useDevice();
-  const showToast = useToast();
+  const {openUrl} = useLinks();
   const links = collectLinks(article.blocks);
-
-  function openLink(url: string) {
-    device.links.openUrl(url).catch(() => showToast('No app on this device can open that link.'));
-  }
 
   return (
     <>
@@ -37,7 +31,7 @@ export function ArticleContent({article}: {article: ArticleDetail}) {
           />
         )}
         {article.blocks.map((block, index) => (
-          <ArticleBlockView key={index} block={block} onOpenLink={openLink} />
+          <ArticleBlockView key={index} block={block} onOpenLink={openUrl} />
         ))}
       </View>
       {/* A link inside a sentence is too small a target for many thumbs, switches and readers. */}
@@ -52,7 +46,7 @@ export function ArticleContent({article}: {article: ArticleDetail}) {
               key={url}
               icon={/^mailto:/i.test(url) ? 'email-outline' : 'open-in-new'}
               label={label}
-              onPress={() => openLink(url)}
+              onPress={() => openUrl(url)}
             />
           ))}
         </>

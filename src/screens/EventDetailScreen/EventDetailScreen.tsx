@@ -7,14 +7,19 @@ import {OfflineBanner} from '@/components/OfflineBanner';
 import {SaveButton} from '@/components/SaveButton';
 import {Screen} from '@/components/Screen';
 import {ScrollContent} from '@/components/ScrollContent';
+import {SectionBand} from '@/components/SectionBand';
 import {ShareButton} from '@/components/ShareButton';
+import {ReviewsSection} from '@/components/reviews/ReviewsSection';
+import {useLayout} from '@/hooks/useLayout';
 import type {RootScreenProps} from '@/navigation/routes';
 import {useSavedDetail} from '@/offline/useSavedDetail';
 
+import {EventActions} from './EventActions';
 import {EventOverview} from './EventOverview';
 
 export function EventDetailScreen({route}: RootScreenProps<'EventDetail'>) {
   const {eventId} = route.params;
+  const {isCramped} = useLayout();
   const query = useQuery({
     ...createEventDetailQuery(useApiClient(), eventId),
     ...useSavedDetail('event', eventId),
@@ -34,8 +39,11 @@ export function EventDetailScreen({route}: RootScreenProps<'EventDetail'>) {
 
   const target = {targetType: 'event', targetId: eventId} as const;
   const isPublic = event.status === 'approved';
+  const actions = isPublic && <EventActions event={event} />;
   return (
     <Screen
+      // Large text would make a fixed bar cover a third of the screen.
+      footer={!isCramped && actions}
       actions={
         isPublic && (
           <>
@@ -51,7 +59,13 @@ export function EventDetailScreen({route}: RootScreenProps<'EventDetail'>) {
           onRetry={query.refetch}
           className="mx-5 mb-3"
         />
-        <EventOverview event={event} />
+        <EventOverview event={event} actions={isCramped && actions} />
+        {isPublic && (
+          <>
+            <SectionBand />
+            <ReviewsSection {...target} targetName={event.title} />
+          </>
+        )}
       </ScrollContent>
     </Screen>
   );

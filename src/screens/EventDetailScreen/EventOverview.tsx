@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import type {EventDetail} from '@/api/generated';
@@ -10,7 +11,12 @@ import {EventFacts} from '@/components/events/EventFacts';
 
 import {EventStatusNotice} from './EventStatusNotice';
 
-export function EventOverview({event}: {event: EventDetail}) {
+interface EventOverviewProps {
+  event: EventDetail;
+  actions: ReactNode;
+}
+
+export function EventOverview({event, actions}: EventOverviewProps) {
   return (
     <>
       <View className="gap-4 px-5 pb-5">
@@ -23,6 +29,7 @@ export function EventOverview({event}: {event: EventDetail}) {
           <DescribedImage uri={event.photoUrl} description={event.photoDescription} />
         )}
         <EventFacts event={event} />
+        {actions}
       </View>
       <SectionBand />
       <View className="gap-2 p-5">

@@ -65,9 +65,21 @@ function renderModeration() {
       '/moderation/reviews',
       () => ({items: [REVIEW], nextCursor: null}),
     ),
-    defineHandler<ApproveEventData, null>('POST', '/moderation/events/{event_id}/approve', emptyQueue),
-    defineHandler<RejectEventData, null>('POST', '/moderation/events/{event_id}/reject', emptyQueue),
-    defineHandler<RejectReviewData, null>('POST', '/moderation/reviews/{review_id}/reject', () => null),
+    defineHandler<ApproveEventData, null>(
+      'POST',
+      '/moderation/events/{event_id}/approve',
+      emptyQueue,
+    ),
+    defineHandler<RejectEventData, null>(
+      'POST',
+      '/moderation/events/{event_id}/reject',
+      emptyQueue,
+    ),
+    defineHandler<RejectReviewData, null>(
+      'POST',
+      '/moderation/reviews/{review_id}/reject',
+      () => null,
+    ),
   ];
   return renderComponent(
     <ModerationScreen />,
@@ -101,7 +113,7 @@ test('rejection needs a reason', async () => {
   const app = renderModeration();
 
   await pressButton('Reject: Relaxed concert');
-  await pressButton('Reject');
+  await pressButton('Reject with this reason');
 
   expect(await screen.findByText('Give a reason.')).toBeOnTheScreen();
   expect(listDecisions(app)).toEqual([]);
@@ -113,7 +125,7 @@ test('a reported review is rejected with a common reason', async () => {
   await userEvent.press(await screen.findByRole('tab', {name: 'Reviews (1)'}));
   await pressButton('Reject: Review of Corner Deli by Alex');
   await pressButton('Use the reason: Advertising');
-  await pressButton('Reject');
+  await pressButton('Reject with this reason');
 
   await screen.findByText('Rejected: Review of Corner Deli by Alex');
   expect(listDecisions(app)).toEqual([{reason: 'Advertising', version: 3}]);

@@ -4,9 +4,9 @@ import type {EventDetail} from '@/api/generated';
 import {Button} from '@/components/Button';
 import {Notice} from '@/components/Notice';
 import {EventCard} from '@/components/events/EventCard';
-import {EventStatusBadge} from '@/components/events/EventStatusBadge';
 import {hasEventEnded} from '@/components/events/eventText';
 import {useOpenProposalForm} from '@/components/events/useOpenProposalForm';
+import {DecisionStatusBadge} from '@/components/moderation/DecisionStatusBadge';
 
 export function MyEventRow({event}: {event: EventDetail}) {
   const openProposalForm = useOpenProposalForm();
@@ -23,7 +23,7 @@ export function MyEventRow({event}: {event: EventDetail}) {
       <View className="gap-2 px-5">
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <View>
-            <EventStatusBadge status={event.status} />
+            <DecisionStatusBadge status={event.status} />
           </View>
           {action && (
             <Button

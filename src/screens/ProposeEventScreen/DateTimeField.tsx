@@ -5,12 +5,12 @@ import {Keyboard, TextInput, View} from 'react-native';
 
 import {Calendar} from '@/components/calendar/Calendar';
 import {Field} from '@/components/form/Field';
+import {PickerButton} from '@/components/form/PickerButton';
 import {useLayout} from '@/hooks/useLayout';
 import {BottomSheet} from '@/modals/BottomSheet';
 import {useColors} from '@/theme/useColors';
 import {getToday, parseWallTime} from '@/utils/wallTime';
 
-import {PickerButton} from './PickerButton';
 import type {EventFormValues} from './formValues';
 import {parseTimeText} from './schedule';
 

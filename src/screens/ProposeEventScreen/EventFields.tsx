@@ -3,11 +3,11 @@ import {Controller, useFormContext} from 'react-hook-form';
 import {ChipGroup} from '@/components/ChipGroup';
 import {SectionBand} from '@/components/SectionBand';
 import {Field} from '@/components/form/Field';
+import {FormSection} from '@/components/form/FormSection';
 import {TextField} from '@/components/form/TextField';
 import {buildLengthRule} from '@/utils/buildLengthRule';
 import {CATEGORY_OPTIONS} from '@/utils/categories';
 
-import {FormSection} from './FormSection';
 import {PhotoSection} from './PhotoSection';
 import {ScheduleSection} from './ScheduleSection';
 import {VenueSection} from './VenueSection';

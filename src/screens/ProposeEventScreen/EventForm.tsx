@@ -1,15 +1,15 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
 import {FormProvider, useForm} from 'react-hook-form';
 
 import {Button} from '@/components/Button';
-import {Notice} from '@/components/Notice';
-import {OfflineBanner} from '@/components/OfflineBanner';
 import {Screen} from '@/components/Screen';
 import {ScrollContent} from '@/components/ScrollContent';
+import {SentForReview} from '@/components/SentForReview';
+import {SubmitError} from '@/components/form/SubmitError';
 import {useIsOnline} from '@/hooks/useIsOnline';
 import {LeaveDraftGuard} from '@/modals/LeaveDraftGuard';
 
 import {EventFields} from './EventFields';
-import {SentForReview} from './SentForReview';
 import type {EventFormValues} from './formValues';
 import {useEventSubmission} from './useEventSubmission';
 
@@ -20,21 +20,29 @@ interface EventFormProps {
 }
 
 export function EventForm({title, initialValues, editEventId}: EventFormProps) {
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const form = useForm({defaultValues: initialValues});
   const {isDirty} = form.formState;
-  const {submitForm, isSending, isSent, errorMessage} = useEventSubmission(form, editEventId);
+  const {submitForm, isSending, isSent, formError} = useEventSubmission(form, editEventId);
 
   if (isSent) {
-    return <SentForReview />;
+    return (
+      <SentForReview
+        message="Thank you. We will email you when a moderator has decided. Until then, you can still edit your event."
+        action={{
+          label: 'My proposed events',
+          onPress: () => navigation.dispatch(StackActions.popTo('MyEvents')),
+        }}
+      />
+    );
   }
   return (
     <Screen
       title={title}
       footer={
         <>
-          <OfflineBanner />
-          {errorMessage && isOnline && <Notice tone="negative" message={errorMessage} />}
+          <SubmitError error={formError} />
           <Button
             label="Send for review"
             isDisabled={!isOnline}

@@ -6,10 +6,10 @@ import {DescribedImage} from '@/components/DescribedImage';
 import {Notice} from '@/components/Notice';
 import {Text} from '@/components/Text';
 import {FieldError} from '@/components/form/FieldError';
+import {FormSection} from '@/components/form/FormSection';
 import {TextField} from '@/components/form/TextField';
 import {buildLengthRule} from '@/utils/buildLengthRule';
 
-import {FormSection} from './FormSection';
 import type {EventFormValues} from './formValues';
 import {usePhotoUpload} from './usePhotoUpload';
 

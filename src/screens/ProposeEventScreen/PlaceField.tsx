@@ -6,11 +6,11 @@ import {Button} from '@/components/Button';
 import {Notice} from '@/components/Notice';
 import {SearchField} from '@/components/SearchField';
 import {Field} from '@/components/form/Field';
+import {PickerButton} from '@/components/form/PickerButton';
 import type {Coordinates} from '@/device';
 import {useDebouncedValue} from '@/hooks/useDebouncedValue';
 import {BottomSheet} from '@/modals/BottomSheet';
 
-import {PickerButton} from './PickerButton';
 import {PlaceMatches} from './PlaceMatches';
 import type {EventFormValues} from './formValues';
 

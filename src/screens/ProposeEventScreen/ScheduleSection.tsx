@@ -1,9 +1,9 @@
 import {Controller, useFormContext} from 'react-hook-form';
 
 import {SwitchRow} from '@/components/SwitchRow';
+import {FormSection} from '@/components/form/FormSection';
 
 import {DateTimeField} from './DateTimeField';
-import {FormSection} from './FormSection';
 import type {EventFormValues} from './formValues';
 import {validateDateTime, validateEnd} from './schedule';
 

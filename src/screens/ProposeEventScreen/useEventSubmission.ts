@@ -3,7 +3,7 @@ import {useState} from 'react';
 import type {UseFormReturn} from 'react-hook-form';
 
 import {useApiClient} from '@/api/apiClient';
-import {getErrorBody, getErrorMessage} from '@/api/errors';
+import {getErrorBody} from '@/api/errors';
 import {EVENTS_KEY} from '@/api/eventQueries';
 import {proposeEvent, updateEvent} from '@/api/generated';
 import {useToast} from '@/hooks/useToast';
@@ -63,6 +63,6 @@ export function useEventSubmission(form: UseFormReturn<EventFormValues>, editEve
     isSending: mutation.isPending,
     isSent: mutation.isSuccess,
     /** A failure that belongs to no field. */
-    errorMessage: error && findInvalidFields(error).length === 0 ? getErrorMessage(error) : null,
+    formError: findInvalidFields(error).length === 0 ? error : null,
   };
 }

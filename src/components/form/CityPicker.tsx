@@ -1,33 +1,27 @@
 import {useState} from 'react';
-import {useController} from 'react-hook-form';
 
-import {CitySearch} from '@/components/cities/CitySearch';
-import {Field} from '@/components/form/Field';
+import type {CitySummary} from '@/api/generated';
 import {BottomSheet} from '@/modals/BottomSheet';
 
+import {CitySearch} from '../cities/CitySearch';
+import {Field} from './Field';
 import {PickerButton} from './PickerButton';
-import type {EventFormValues} from './formValues';
 
-interface CityFieldProps {
+interface CityPickerProps {
   label: string;
   placeholder: string;
+  value: Pick<CitySummary, 'name'> | null;
+  error?: string;
+  onChange: (city: CitySummary) => void;
 }
 
-export function CityField({label, placeholder}: CityFieldProps) {
+export function CityPicker({label, placeholder, value, error, onChange}: CityPickerProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const {field, fieldState} = useController<EventFormValues, 'city'>({
-    name: 'city',
-    rules: {
-      validate: (city, {venueKind}) => venueKind === 'place' || city !== null || 'Choose the city.',
-    },
-  });
-  const error = fieldState.error?.message;
-
   return (
     <Field label={label} error={error}>
       <PickerButton
         label={label}
-        value={field.value?.name}
+        value={value?.name}
         placeholder={placeholder}
         icon="city-variant-outline"
         error={error}
@@ -40,7 +34,7 @@ export function CityField({label, placeholder}: CityFieldProps) {
         isTall>
         <CitySearch
           onSelect={city => {
-            field.onChange(city);
+            onChange(city);
             setIsSheetOpen(false);
           }}
         />

@@ -10,6 +10,6 @@ const BADGES: Record<EventStatus, ComponentProps<typeof Badge>> = {
   rejected: {label: 'Rejected', tone: 'negative', icon: 'close-circle'},
 };
 
-export function EventStatusBadge({status}: {status: EventStatus}) {
+export function DecisionStatusBadge({status}: {status: EventStatus}) {
   return <Badge {...BADGES[status]} />;
 }

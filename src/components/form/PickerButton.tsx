@@ -1,8 +1,8 @@
 import clsx from 'clsx';
 
-import {Icon, type IconName} from '@/components/Icon';
-import {Pressable} from '@/components/Pressable';
-import {Text} from '@/components/Text';
+import {Icon, type IconName} from '../Icon';
+import {Pressable} from '../Pressable';
+import {Text} from '../Text';
 
 interface PickerButtonProps {
   label: string;

@@ -1,0 +1,30 @@
+import {useNavigation} from '@react-navigation/native';
+
+import {useAnnouncement} from '@/hooks/useAnnouncement';
+
+import {Button} from './Button';
+import {EmptyState} from './EmptyState';
+import {Screen} from './Screen';
+import {ScrollContent} from './ScrollContent';
+
+const TITLE = 'Sent for review';
+
+interface SentForReviewProps {
+  message: string;
+  action: {label: string; onPress: () => void};
+}
+
+/** The screen that replaces a form once its content awaits a moderator. */
+export function SentForReview(props: SentForReviewProps) {
+  const navigation = useNavigation();
+  useAnnouncement(TITLE);
+  return (
+    <Screen>
+      <ScrollContent className="justify-center pb-14">
+        <EmptyState illustration="partyPopper" title={TITLE} {...props}>
+          <Button label="Done" variant="secondary" onPress={() => navigation.goBack()} />
+        </EmptyState>
+      </ScrollContent>
+    </Screen>
+  );
+}
