@@ -28,6 +28,14 @@ def test_created_place_is_found_by_the_api(browser, client):
     assert [item["name"] for item in items] == ["Harbour Kitchen"]
 
 
+def test_place_that_is_submitted_twice_is_added_once(browser):
+    page = browser.open("/backoffice/places/new")
+    page.submit("Add place", NEW_PLACE)
+
+    assert "is already listed at this position" in page.submit("Add place", NEW_PLACE).text
+    assert db.session.scalars(select(Place.name)).all() == ["Harbour Kitchen"]
+
+
 def test_position_takes_a_decimal_comma(browser):
     browser.open("/backoffice/places/new").submit("Add place", NEW_PLACE | {"lat": "51,45"})
 

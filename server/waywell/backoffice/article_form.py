@@ -28,7 +28,7 @@ class ArticleForm(VersionedForm):
         description="Markdown: ## Heading, **bold**, - list item, [link](https://example.org).",
         is_multiline=True,
     )
-    file = build_photo_field("Picture (optional)", is_required=False)
+    file = build_photo_field("Picture", is_required=False)
     # The saved picture, or one that was uploaded for a preview.
     image_id = IntegerField("Picture", [Optional(), NumberRange(1, MAX_ID)], widget=HiddenInput())
     is_image_removed = BooleanField("Remove this picture")

@@ -104,7 +104,7 @@ def build_file_field(
 ) -> FileField:
     return FileField(
         label,
-        [require_file] if is_required else [],
+        [require_file if is_required else Optional()],
         description=description,
         render_kw={"accept": accept, "required": is_required, "data-max-bytes": max_bytes},
     )

@@ -10,6 +10,7 @@ from pydantic import TypeAdapter, ValidationError
 from werkzeug.datastructures import MultiDict
 from wtforms import BooleanField, FloatField, HiddenField, RadioField, SelectChoice, SelectField
 from wtforms.validators import InputRequired, NumberRange
+from wtforms.widgets import TextInput
 
 from waywell.backoffice.change_labels import DETAIL_LABELS
 from waywell.backoffice.forms import VersionedForm, build_text_field, collapse_whitespace
@@ -86,6 +87,9 @@ def build_choices(labels: Mapping[Any, str]) -> list[SelectChoice]:
 
 
 class CoordinateField(FloatField):
+    # In a number input, an arrow key or the scroll wheel moves the place by a whole degree.
+    widget = TextInput()
+
     def process_formdata(self, valuelist: list[str]) -> None:
         try:
             self.data = float(valuelist[0].replace(",", ".")) if valuelist else None
@@ -125,7 +129,7 @@ class DetailsForm(PlaceEditForm):
         "the place is open. It shows any other text as written.",
     )
 
-    def get_details(self) -> dict[str, object]:
+    def get_details(self) -> dict[str, Any]:
         details = {name: self[name].data for name in DETAIL_FIELD_NAMES}
         return details | {"category": Category(self.category.data)}
 

@@ -211,6 +211,22 @@ html {
   font-weight: 700;
 }
 
+@media (width < 40rem) {
+  .tabs {
+    display: grid;
+    grid-template-columns: repeat(auto-fit, minmax(5.75rem, 1fr));
+    box-shadow: none;
+  }
+
+  .tabs a {
+    align-content: center;
+    padding-inline: 0;
+    box-shadow: 0 1px var(--divider);
+    font-size: 0.9375rem;
+    text-align: center;
+  }
+}
+
 .search {
   position: relative;
   display: flex;
@@ -222,6 +238,10 @@ html {
   top: calc(50% - 0.625em);
   left: 0.875rem;
   color: var(--secondary);
+}
+
+.search .button {
+  flex: none;
 }
 
 .search .input {
@@ -238,6 +258,10 @@ html {
   display: flex;
   align-items: center;
   gap: 1rem;
+}
+
+.link-row > .icon-tile {
+  align-self: start;
 }
 
 .link-row__content {
@@ -392,9 +416,12 @@ th {
 }
 
 @media (width >= 40rem) and (height >= 30rem) {
-  .action-bar {
+  .action-bar--sticky {
     position: sticky;
     bottom: 0;
+    margin-inline: -1rem;
+    padding-inline: 1rem;
+    box-shadow: 0 -8px 12px -8px #00000029;
   }
 }
 
@@ -490,6 +517,10 @@ th {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(100%, 14rem), 1fr));
   gap: 1.5rem 1rem;
+}
+
+.photo-grid .row {
+  margin-top: auto;
 }
 
 .photo {

@@ -26,6 +26,15 @@ function checkFileSize(input) {
   });
 }
 
+/** A double click would send a form twice, and add its photo or article twice. */
+function ignoreRepeatedClicks(button) {
+  button.addEventListener('click', event => {
+    if (event.detail > 1) {
+      event.preventDefault();
+    }
+  });
+}
+
 function announceUpload(status) {
   status.closest('form').addEventListener('submit', () => {
     status.textContent = 'Uploading. Keep this page open.';
@@ -58,6 +67,7 @@ function selectLocalTimeZone(select) {
 
 document.querySelectorAll('[data-unsaved]').forEach(protectUnsavedEdits);
 document.querySelectorAll('[data-max-bytes]').forEach(checkFileSize);
+document.querySelectorAll('button').forEach(ignoreRepeatedClicks);
 document.querySelectorAll('[data-upload-status]').forEach(announceUpload);
 document.querySelectorAll('[data-pending]').forEach(pollPendingRegion);
 document.querySelectorAll('[data-local-time-zone]').forEach(selectLocalTimeZone);

@@ -1,7 +1,5 @@
 """Find, create and edit places, and read their history."""
 
-from typing import Any
-
 from apiflask import APIBlueprint
 from flask import flash, redirect, render_template, request, url_for
 from flask.typing import ResponseReturnValue
@@ -16,6 +14,8 @@ from waywell.backoffice.place_forms import (
     read_detail_values,
 )
 from waywell.backoffice.place_queries import PlaceFilter, get_facts, get_place, select_places
+from waywell.corrections.queue import is_already_listed
+from waywell.errors import ConflictError
 from waywell.places import editing
 from waywell.places.history import select_changes
 
@@ -38,10 +38,13 @@ def list_places() -> ResponseReturnValue:
 def create_place() -> ResponseReturnValue:
     form = DetailsForm.from_request()
     if form.validate_submission():
-        details: dict[str, Any] = form.get_details()
-        place = editing.create_place(editing.PlaceDetails(**details), author=get_moderator())
-        flash("Place added. Now record which needs it meets.")
-        return redirect(url_for(".edit_criteria", place_id=place.id))
+        with form.collect_errors():
+            details = editing.PlaceDetails(**form.get_details())
+            if is_already_listed(details):
+                raise ConflictError(f"“{details.name}” is already listed at this position.")
+            place = editing.create_place(details, author=get_moderator())
+            flash("Place added. Now record which needs it meets.")
+            return redirect(url_for(".edit_criteria", place_id=place.id))
     return render_form_page("places/new.html", form)
 
 

@@ -15,7 +15,7 @@
     {% call ui.notice("warning") %}<p>Your text is in the form, and is not saved yet. Compare it with their version, then save again to replace theirs.</p>{% endcall %}
     {{ preview("Their version", article.title, render_markdown(article.body), article.image, article.image_description) }}
   {% elif is_preview and not form.errors %}
-    <div class="reading">
+    <div class="columns">
       {{ preview("Preview, not saved", form.title.data, render_markdown(form.body.data), image, form.image_description.data, has_focus=true) }}
     </div>
   {% endif %}
@@ -36,7 +36,7 @@
           {{ forms.checkbox(form.is_image_removed, checked=false) }}
         {% endif %}
         {{ forms.field(form.file) }}
-        {{ forms.field(form.image_description) }}
+        {{ forms.field(form.image_description, is_optional_marked=false) }}
       </div>
       <section class="card stack" aria-labelledby="publishing">
         <h2 id="publishing">Publishing</h2>

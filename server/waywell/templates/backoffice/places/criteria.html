@@ -43,7 +43,7 @@
         {% endfor %}
       </div>
     {% endfor %}
-    <div class="action-bar">
+    <div class="action-bar action-bar--sticky">
       {{ ui.button("Save needs") }}
       <p class="secondary">Only what you change or confirm is recorded as checked by Waywell.</p>
     </div>

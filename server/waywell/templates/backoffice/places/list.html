@@ -7,7 +7,7 @@
     {{ ui.link_button("Add a place", url_for(".create_place"), icon_name="plus") }}
   {% endcall %}
   <div class="stack">
-    {% call parts.search_form(url_for(".list_places"), "Find a place", "Name, street or city", search_text) %}
+    {% call parts.search_form(url_for(".list_places"), "Find a place", "Name or address", search_text) %}
       <input type="hidden" name="show" value="{{ place_filter }}">
     {% endcall %}
     <nav class="row" aria-label="Filter">

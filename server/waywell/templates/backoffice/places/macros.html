@@ -16,8 +16,8 @@
     {{ forms.field(form.postal_code) }}
   </div>
   <div class="grid">
-    {{ forms.field(form.lat, min=false, max=false) }}
-    {{ forms.field(form.lon, min=false, max=false) }}
+    {{ forms.field(form.lat) }}
+    {{ forms.field(form.lon) }}
   </div>
 {%- endmacro %}
 

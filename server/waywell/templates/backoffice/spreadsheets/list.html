@@ -22,7 +22,7 @@
           <h2 id="uploads">Uploads of the last 30 days</h2>
           <ul class="divided-list">
             {% for upload in page.items %}
-              {% set byline = (parts.person_name(upload.uploader) if upload.uploader else "A former moderator") + " · " + upload.created_at|format_date %}
+              {% set byline = (parts.person_name(upload.uploader) if upload.uploader else "A former moderator") + " · " + upload.dataset_name + " · " + upload.created_at|format_date %}
               {% call parts.link_row(ui.icon_tile("file-table-outline"), upload.file_name, byline, url_for(".show_upload", upload_id=upload.id)) %}
                 {{ status_badge(upload) }}
               {% endcall %}

@@ -21,7 +21,7 @@
     summary.retained_count|format_count("place is", "places are") ~ " missing from this file but kept, because a row with a mistake could be one of them." if summary.retained_count,
     "Columns that are not read: " ~ summary.ignored_columns|join(", ") ~ "." if summary.ignored_columns,
     summary.overruled_count|format_count("answer differs", "answers differ") ~ " from a moderator’s, which stays." if summary.overruled_count,
-    summary.difference_count|format_count("difference") ~ " on certified places: these go to Certifications for a decision." if summary.difference_count,
+    summary.difference_count|format_count("difference") ~ " on certified places, for you to judge under Certifications." if summary.difference_count,
   ]|select|list %}
   {% if remarks or summary.skipped_counts %}
     <ul>
