@@ -52,14 +52,9 @@ def build_pending_correction(correction: Correction) -> PendingCorrection:
         is_certified=place is not None and place.certified,
         current_value=fact.value if fact else CriterionValue.UNKNOWN,
         current_note=fact.note if fact else None,
-        position=get_exact_position(correction),
+        position=None if place else PlacePosition.model_validate(correction),
+        is_position_approximate=correction.is_position_approximate,
     )
-
-
-def get_exact_position(correction: Correction) -> PlacePosition | None:
-    if correction.lat is None or correction.is_position_approximate:
-        return None
-    return PlacePosition.model_validate(correction)
 
 
 def approve_correction(
@@ -116,9 +111,9 @@ def create_suggested_place(
     correction: Correction, moderator: User, corrected_position: PlacePosition | None
 ) -> Place:
     """A city's centre is never used as the position: directions would lead to the wrong door."""
-    position = corrected_position or get_exact_position(correction)
-    if position is None:
+    if corrected_position is None and correction.is_position_approximate:
         raise InvalidInputError.for_field("position", "Give the position of this address.")
+    position = corrected_position or PlacePosition.model_validate(correction)
     assert correction.name is not None
     assert correction.category is not None
     details = editing.PlaceDetails(

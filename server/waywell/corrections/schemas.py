@@ -78,7 +78,8 @@ class PendingCorrection(CorrectionDetail):
     is_certified: bool
     current_value: CriterionValue
     current_note: str | None
-    position: PlacePosition | None = Field(description="Of a new place, unless it is approximate.")
+    position: PlacePosition | None = Field(description="Of a new place.")
+    is_position_approximate: bool = Field(description="The position is the centre of `city`.")
 
 
 class PendingCorrectionPage(Schema):

@@ -1,0 +1,62 @@
+import {useNavigation} from '@react-navigation/native';
+import dayjs from 'dayjs';
+import {View} from 'react-native';
+
+import type {PendingCorrection} from '@/api/generated';
+import {CATEGORIES} from '@/utils/categories';
+
+import {Badge} from '../Badge';
+import {Button} from '../Button';
+import {IconText} from '../IconText';
+import {Text} from '../Text';
+import {CorrectionDecision} from './CorrectionDecision';
+import {FactSummary} from './FactSummary';
+import {formatCorrectionAddress, getCorrectionTopic} from './correctionText';
+
+export function PendingCorrectionCard({correction}: {correction: PendingCorrection}) {
+  const navigation = useNavigation();
+  const {placeId, placeName, category, value, note} = correction;
+  const location = [category && CATEGORIES[category].label, formatCorrectionAddress(correction)];
+
+  return (
+    <View className="gap-3 p-5">
+      <View className="gap-1">
+        <View className="mb-1 flex-row flex-wrap gap-1.5">
+          <Badge {...getCorrectionTopic(correction)} tone="neutral" />
+          {correction.isCertified && <Badge label="Certified" icon="check-decagram" tone="info" />}
+        </View>
+        <Text variant="heading">{placeName}</Text>
+        <Text variant="small">{location.filter(Boolean).join(' · ')}</Text>
+        <Text variant="small">
+          Suggested by {correction.authorName ?? 'a member'} ·{' '}
+          {dayjs(correction.createdAt).format('D MMM, HH:mm')}
+        </Text>
+      </View>
+      {value ? (
+        <View className="gap-2">
+          <FactSummary label="Now" value={correction.currentValue} note={correction.currentNote} />
+          <FactSummary label="Suggested" value={value} note={note} />
+        </View>
+      ) : (
+        note && <Text>{note}</Text>
+      )}
+      {placeId ? (
+        <Button
+          label="Open place"
+          accessibleLabel={`Open place: ${placeName}`}
+          variant="text"
+          size="compact"
+          className="-my-2 -ml-2 self-start"
+          onPress={() => navigation.navigate('PlaceDetail', {placeId})}
+        />
+      ) : (
+        <IconText icon={correction.position ? 'crosshairs-gps' : 'map-marker-question-outline'}>
+          {correction.position
+            ? 'Position from the member’s phone'
+            : 'Typed address. You set the position when you approve.'}
+        </IconText>
+      )}
+      <CorrectionDecision key={correction.id} correction={correction} />
+    </View>
+  );
+}
