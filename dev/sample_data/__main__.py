@@ -4,6 +4,7 @@ from sqlalchemy import make_url, select
 
 from dev.sample_data.accounts import MODERATOR_EMAIL, create_accounts
 from dev.sample_data.articles import create_articles
+from dev.sample_data.corrections import create_corrections
 from dev.sample_data.drawing import cafe_tour
 from dev.sample_data.events import create_events
 from dev.sample_data.places import create_places
@@ -27,6 +28,7 @@ def load_sample_data() -> None:
     places = create_places(accounts.moderator)
     create_reviews(places, accounts)
     create_events(places, accounts)
+    create_corrections(places, accounts)
     create_articles(accounts.moderator)
     upload_tour(
         places["The Linden Café"].id, cafe_tour.render_cafe_tour(), cafe_tour.DESCRIPTION, None

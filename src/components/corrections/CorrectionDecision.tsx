@@ -29,7 +29,6 @@ export function CorrectionDecision({correction}: {correction: PendingCorrection}
   const [isSheetRequested, setIsSheetRequested] = useState(false);
   const path = {correction_id: correction.id};
   const subject = `${correction.placeName}, ${getCorrectionTopic(correction).label}`;
-  const isNewPlace = correction.kind === 'new_place';
   const sheetProps = {
     isOpen: isSheetRequested && !decision.isSuccess,
     isLoading: decision.isPending,
@@ -50,15 +49,18 @@ export function CorrectionDecision({correction}: {correction: PendingCorrection}
         subject={subject}
         commonReasons={COMMON_REASONS[correction.kind]}
         onApprovePress={
-          isNewPlace || correction.isCertified ? () => setIsSheetRequested(true) : undefined
+          correction.position || correction.isCertified
+            ? () => setIsSheetRequested(true)
+            : undefined
         }
         onApprove={() => approveCorrection({client, path, body: {}})}
         onReject={reason => rejectCorrection({client, path, body: {reason}})}
       />
-      {isNewPlace ? (
+      {correction.position ? (
         <PositionSheet
           {...sheetProps}
           correction={correction}
+          suggestedPosition={correction.position}
           onConfirm={position => approveFromSheet({position})}
         />
       ) : (

@@ -15,7 +15,7 @@ import {formatCorrectionAddress, getCorrectionTopic} from './correctionText';
 
 export function PendingCorrectionCard({correction}: {correction: PendingCorrection}) {
   const navigation = useNavigation();
-  const {placeId, placeName, category, value, note} = correction;
+  const {placeId, placeName, category, value, note, isPositionApproximate} = correction;
   const location = [category && CATEGORIES[category].label, formatCorrectionAddress(correction)];
 
   return (
@@ -50,10 +50,10 @@ export function PendingCorrectionCard({correction}: {correction: PendingCorrecti
           onPress={() => navigation.navigate('PlaceDetail', {placeId})}
         />
       ) : (
-        <IconText icon={correction.position ? 'crosshairs-gps' : 'map-marker-question-outline'}>
-          {correction.position
-            ? 'Position from the member’s phone'
-            : 'Typed address. You set the position when you approve.'}
+        <IconText icon={isPositionApproximate ? 'map-marker-question-outline' : 'crosshairs-gps'}>
+          {isPositionApproximate
+            ? 'Typed address. You set the position when you approve.'
+            : 'Position from the member’s phone'}
         </IconText>
       )}
       <CorrectionDecision key={correction.id} correction={correction} />

@@ -16,6 +16,7 @@ import {formatPosition, parsePosition} from './positionText';
 interface PositionSheetProps {
   isOpen: boolean;
   correction: PendingCorrection;
+  suggestedPosition: PlacePosition;
   isLoading: boolean;
   errorMessage: string | null;
   onConfirm: (position: PlacePosition) => void;
@@ -25,52 +26,50 @@ interface PositionSheetProps {
 export function PositionSheet({
   isOpen,
   correction,
+  suggestedPosition,
   isLoading,
   errorMessage,
   onConfirm,
   onCancel,
 }: PositionSheetProps) {
   const {links} = useDevice();
-  const {placeName, position} = correction;
-  const {control, handleSubmit, setError} = useForm({
-    defaultValues: {position: position ? formatPosition(position) : ''},
+  const {placeName, isPositionApproximate} = correction;
+  const address = formatCorrectionAddress(correction);
+  const {control, getValues, handleSubmit, setError} = useForm({
+    defaultValues: {position: isPositionApproximate ? '' : formatPosition(suggestedPosition)},
   });
 
-  function showError(message: string) {
-    setError('position', {message});
-  }
+  const confirmPosition = handleSubmit(values => {
+    const position = parsePosition(values.position);
+    if (position) {
+      onConfirm(position);
+    } else {
+      setError('position', {message: 'Type two numbers, such as 51.4545, -2.5879.'});
+    }
+  });
 
-  function createPositionHandler(onValid: (position: PlacePosition) => void) {
-    return handleSubmit(values => {
-      const typedPosition = parsePosition(values.position);
-      if (typedPosition) {
-        onValid(typedPosition);
-      } else {
-        showError('Type two numbers, such as 51.4545, -2.5879.');
-      }
-    });
-  }
-
-  function openMapApp(typedPosition: PlacePosition) {
+  /** Until a position is typed, the map app looks up the address. */
+  function openMapApp() {
+    const position = parsePosition(getValues('position'));
     links
-      .openDirections({...typedPosition, name: placeName})
-      .catch(() => showError('No map app could be opened.'));
+      .openDirections({name: placeName, ...(position ?? {...suggestedPosition, address})})
+      .catch(() => setError('position', {message: 'Install a map app to look this up.'}));
   }
 
   return (
     <BottomSheet
       isOpen={isOpen}
-      title={position ? 'Check the position' : 'Set the position'}
+      title={isPositionApproximate ? 'Set the position' : 'Check the position'}
       onClose={onCancel}
       footer={
         <ButtonRow>
           <Button label="Cancel" variant="secondary" onPress={onCancel} />
-          <Button label="Approve" isLoading={isLoading} onPress={createPositionHandler(onConfirm)} />
+          <Button label="Approve" isLoading={isLoading} onPress={confirmPosition} />
         </ButtonRow>
       }>
       <View className="gap-4">
         <Text selectable color="secondary">
-          {[placeName, formatCorrectionAddress(correction)].filter(Boolean).join(', ')}
+          {[placeName, address].filter(Boolean).join(', ')}
         </Text>
         <TextField
           control={control}
@@ -82,11 +81,11 @@ export function PositionSheet({
           autoCorrect={false}
         />
         <Button
-          label="Check in map app"
+          label="Open in map app"
           icon="map-outline"
           variant="outlined"
           size="compact"
-          onPress={createPositionHandler(openMapApp)}
+          onPress={openMapApp}
         />
         {errorMessage && <Notice tone="negative" message={errorMessage} />}
       </View>

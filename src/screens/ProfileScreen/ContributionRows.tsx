@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 
 import {MenuRow} from '@/components/MenuRow';
 import {SectionBand} from '@/components/SectionBand';
+import {CorrectionMenuRows} from '@/components/corrections/CorrectionMenuRows';
 import {ModerationMenuRow} from '@/components/moderation/ModerationMenuRow';
 
 export function ContributionRows() {
@@ -19,6 +20,7 @@ export function ContributionRows() {
         label="My proposed events"
         onPress={() => navigation.navigate('MyEvents')}
       />
+      <CorrectionMenuRows />
       <SectionBand />
     </>
   );

@@ -14,14 +14,14 @@ import {NoteField} from '@/components/corrections/NoteField';
 import {SuggestionForm} from '@/components/corrections/SuggestionForm';
 import {Field} from '@/components/form/Field';
 import {FormSection} from '@/components/form/FormSection';
+import {VALUE_BADGES} from '@/components/needs/ValueBadge';
 
 import {CriterionPicker} from './CriterionPicker';
 
-const VALUE_OPTIONS = [
-  {value: 'yes', label: 'Yes'},
-  {value: 'no', label: 'No'},
-  {value: 'unknown', label: 'Unknown'},
-] as const;
+const VALUE_OPTIONS = (['yes', 'no', 'unknown'] as const).map(value => ({
+  value,
+  label: VALUE_BADGES[value].label,
+}));
 
 interface ValueFormValues {
   criterionId: string | null;
@@ -31,7 +31,7 @@ interface ValueFormValues {
 
 interface ValueFormProps {
   title: string;
-  place: PlaceDetail;
+  place: Pick<PlaceDetail, 'id' | 'name' | 'address' | 'criteria'>;
   criteria: CriterionSummary[];
   initialCriterionId: string | null;
 }

@@ -46,7 +46,9 @@ export function LocationSection() {
   }
 
   return (
-    <FormSection title="Where is it?" hint="Use your position if you are there now, or type the address.">
+    <FormSection
+      title="Where is it?"
+      hint="Use your position if you are there now, or type the address.">
       {hasPosition ? (
         <Notice
           tone="positive"

@@ -1,5 +1,6 @@
 import {Button} from '@/components/Button';
 import {EmptyState} from '@/components/EmptyState';
+import {useOpenPlaceSuggestion} from '@/components/corrections/useOpenPlaceSuggestion';
 
 import {NO_MATCH_MESSAGE} from '../resultsText';
 import type {PlaceSearchState} from '../usePlaceSearch';
@@ -10,6 +11,7 @@ interface NoResultsProps {
 }
 
 export function NoResults({search, onChangeLocation}: NoResultsProps) {
+  const openPlaceSuggestion = useOpenPlaceSuggestion();
   const {filters, widenRadius} = search;
   const hasStrictFilters = filters.certifiedOnly || filters.matchAll;
   const extent = search.area?.radiusKm ? 'in this area' : `within ${search.radiusKm} km`;
@@ -36,6 +38,11 @@ export function NoResults({search, onChangeLocation}: NoResultsProps) {
           }
         />
       )}
+      <Button
+        label="Suggest a missing place"
+        variant="text"
+        onPress={() => openPlaceSuggestion(search.queryText)}
+      />
     </EmptyState>
   );
 }
