@@ -91,4 +91,4 @@ def test_counts_hold_each_queues_length(client):
 
     counts = client.get("/moderation/counts", headers=create_auth_headers(create_moderator())).json
 
-    assert (counts["events"], counts["reviews"]) == (1, 2)
+    assert counts == {"events": 1, "reviews": 2, "corrections": 0}

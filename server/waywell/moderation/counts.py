@@ -2,6 +2,7 @@
 
 from sqlalchemy import ColumnElement, func, select
 
+from waywell.corrections.service import count_pending_corrections
 from waywell.database import db
 from waywell.events.models import Event, EventStatus
 from waywell.moderation.schemas import ModerationCounts
@@ -12,6 +13,7 @@ def count_queues() -> ModerationCounts:
     return ModerationCounts(
         events=count_rows(Event.status == EventStatus.PENDING),
         reviews=count_rows(Review.status == ReviewStatus.REPORTED),
+        corrections=count_pending_corrections(),
     )
 
 

@@ -70,3 +70,4 @@ class ReportedReviewPage(Schema):
 class ModerationCounts(Schema):
     events: int
     reviews: int
+    corrections: int

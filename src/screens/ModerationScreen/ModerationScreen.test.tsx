@@ -53,7 +53,7 @@ function renderModeration() {
     defineHandler<GetModerationCountsData, GetModerationCountsResponse>(
       'GET',
       '/moderation/counts',
-      () => ({events: pendingEvents.length, reviews: 1}),
+      () => ({events: pendingEvents.length, reviews: 1, corrections: 0}),
     ),
     defineHandler<ListPendingEventsData, ListPendingEventsResponse>(
       'GET',

@@ -11,6 +11,7 @@ import {Screen} from '@/components/Screen';
 import {ScrollContent} from '@/components/ScrollContent';
 import {SignInPrompt} from '@/components/SignInPrompt';
 import {Tabs} from '@/components/Tabs';
+import {CorrectionQueue} from '@/components/corrections/CorrectionQueue';
 import {useSession} from '@/session/useSession';
 
 import {EventQueue} from './EventQueue';
@@ -21,6 +22,7 @@ type QueueName = keyof ModerationCounts;
 const QUEUES: Record<QueueName, {label: string; Queue: ComponentType}> = {
   events: {label: 'Events', Queue: EventQueue},
   reviews: {label: 'Reviews', Queue: ReviewQueue},
+  corrections: {label: 'Suggestions', Queue: CorrectionQueue},
 };
 
 export function ModerationScreen() {

@@ -19,7 +19,7 @@ export function ScheduleSection() {
   }
 
   return (
-    <FormSection title="When" hint="Use the local time at the venue, in 24 hours, such as 19:30.">
+    <FormSection title="When" hint="Local time at the venue, such as 19:30.">
       <DateTimeField
         control={control}
         name="start"
