@@ -27,22 +27,21 @@ interface PlacePageProps {
 export function PlacePage({place, distanceMeters, banner}: PlacePageProps) {
   const {isWide, isCramped} = useLayout();
   const [isScrolled, setIsScrolled] = useState(false);
-  // Large text would make a fixed bar cover a third of the screen.
-  const hasFooter = !isWide && !isCramped;
+  // With large text, a fixed bar would cover a third of the screen and cut the name short.
+  const isCompact = !isWide && !isCramped;
   const experiencedCounts = useExperiencedCounts({targetType: 'place', targetId: place.id});
 
   const overview = (
     <View className="gap-4 px-5 pb-4">
       {banner}
-      <OverviewSection place={place} distanceMeters={distanceMeters} />
-      {!hasFooter && <PlaceActions place={place} />}
+      <OverviewSection place={place} distanceMeters={distanceMeters} hasActions={!isCompact} />
     </View>
   );
 
   return (
     <Screen
-      header={<PlaceHeader place={place} isNameVisible={isScrolled && !isWide} />}
-      footer={hasFooter && <PlaceActions place={place} />}>
+      header={<PlaceHeader place={place} isNameVisible={isScrolled && isCompact} />}
+      footer={isCompact && <PlaceActions place={place} />}>
       <View className="w-full max-w-page flex-1 flex-row self-center">
         {isWide && (
           <View className="w-[46%] border-r border-divider">
@@ -61,9 +60,7 @@ export function PlacePage({place, distanceMeters, banner}: PlacePageProps) {
             <SectionBand />
             <AccessibilitySection place={place} experiencedCounts={experiencedCounts} />
             <SectionBand />
-            <View className="pt-5">
-              <ReviewsSection targetType="place" targetId={place.id} targetName={place.name} />
-            </View>
+            <ReviewsSection targetType="place" targetId={place.id} targetName={place.name} />
           </ScrollContent>
         </View>
       </View>

@@ -28,7 +28,7 @@ export function HeadingIndicator({camera: {direction}}: {camera: TourCamera}) {
       accessible
       role="img"
       aria-label={`Heading ${heading} degrees`}
-      className="min-h-11 flex-row items-center gap-1.5 rounded-full bg-raised px-3">
+      className="min-h-11 flex-row items-center gap-1.5 rounded-full border border-outline bg-raised px-3">
       <Animated.View style={needleStyle}>
         <Icon name="navigation" size={20} color="link" />
       </Animated.View>

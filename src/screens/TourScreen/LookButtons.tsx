@@ -1,21 +1,26 @@
 import {View} from 'react-native';
 import {runOnUIAsync} from 'react-native-worklets';
 
-import {IconButton} from '@/components/IconButton';
-import {type Rotation, useDevice} from '@/device';
+import {Icon} from '@/components/Icon';
+import {Pressable} from '@/components/Pressable';
+import {Text} from '@/components/Text';
+import {type Rotation, useDevice, useFontScale} from '@/device';
 
 import {describeDirection} from './panning';
 import type {TourCamera} from './useTourCamera';
 
 const BUTTONS = [
-  {label: 'Look left', icon: 'chevron-left', rotation: {rightDegrees: -30, upDegrees: 0}},
-  {label: 'Look up', icon: 'chevron-up', rotation: {rightDegrees: 0, upDegrees: 15}},
-  {label: 'Look down', icon: 'chevron-down', rotation: {rightDegrees: 0, upDegrees: -15}},
-  {label: 'Look right', icon: 'chevron-right', rotation: {rightDegrees: 30, upDegrees: 0}},
+  {label: 'Left', icon: 'arrow-left', rotation: {rightDegrees: -30, upDegrees: 0}},
+  {label: 'Up', icon: 'arrow-up', rotation: {rightDegrees: 0, upDegrees: 15}},
+  {label: 'Down', icon: 'arrow-down', rotation: {rightDegrees: 0, upDegrees: -15}},
+  {label: 'Right', icon: 'arrow-right', rotation: {rightDegrees: 30, upDegrees: 0}},
 ] as const;
+/** Larger captions do not fit four across, so the arrows stand alone. */
+const MAXIMUM_CAPTION_FONT_SCALE = 1.5;
 
 export function LookButtons({camera}: {camera: TourCamera}) {
   const {accessibility} = useDevice();
+  const fontScale = useFontScale();
 
   async function turnCamera(rotation: Rotation): Promise<void> {
     const direction = await runOnUIAsync(camera.animateRotation, rotation);
@@ -25,14 +30,15 @@ export function LookButtons({camera}: {camera: TourCamera}) {
   return (
     <View className="flex-row gap-2">
       {BUTTONS.map(({label, icon, rotation}) => (
-        <IconButton
+        <Pressable
           key={label}
-          label={label}
-          icon={icon}
-          iconSize={30}
+          role="button"
+          label={`Look ${label.toLowerCase()}`}
           onPress={() => turnCamera(rotation)}
-          className="h-14 flex-1 bg-muted"
-        />
+          className="min-h-14 flex-1 items-center justify-center rounded-lg bg-muted py-1.5">
+          <Icon name={icon} size={26} />
+          {fontScale <= MAXIMUM_CAPTION_FONT_SCALE && <Text variant="caption">{label}</Text>}
+        </Pressable>
       ))}
     </View>
   );

@@ -85,13 +85,13 @@ export function TourPlayer({placeName, videoUrl, posterUrl, description}: TourPl
               icon={isPaused ? 'play' : 'pause'}
               label={isPaused ? 'Play' : 'Pause'}
               onPress={() => setIsPaused(!isPaused)}
-              className="bg-raised"
+              className="border border-outline bg-raised"
             />
             <IconButton
               icon={isMuted ? 'volume-off' : 'volume-high'}
               label={isMuted ? 'Turn sound on' : 'Turn sound off'}
               onPress={() => setIsMuted(!isMuted)}
-              className="bg-raised"
+              className="border border-outline bg-raised"
             />
           </View>
         </View>

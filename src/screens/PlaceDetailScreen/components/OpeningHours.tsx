@@ -16,8 +16,13 @@ const STATES = {
   closed: {label: 'Closed', color: 'negative'},
 } as const;
 
-export function OpeningHours({place}: {place: PlaceDetail}) {
-  const [isExpanded, setIsExpanded] = useState(false);
+interface OpeningHoursProps {
+  place: PlaceDetail;
+  isInitiallyExpanded?: boolean;
+}
+
+export function OpeningHours({place, isInitiallyExpanded = false}: OpeningHoursProps) {
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const status = useCurrentOpeningStatus(place);
   const week = place.schedule?.week ?? [];
 

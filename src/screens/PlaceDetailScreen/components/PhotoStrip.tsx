@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {Image, ScrollView, View} from 'react-native';
 
 import type {PlaceImage} from '@/api/generated';
+import {Badge} from '@/components/Badge';
 import {Icon} from '@/components/Icon';
 import {Pressable} from '@/components/Pressable';
 
@@ -9,14 +10,11 @@ import {PhotoSheet} from './PhotoSheet';
 
 const GAP = 8;
 const ASPECT_RATIO = 3 / 2;
-/** How much of the next photo shows, as a sign that the strip scrolls. */
-const NEXT_PHOTO_WIDTH = 20;
 
 export function PhotoStrip({photos}: {photos: PlaceImage[]}) {
   const [stripWidth, setStripWidth] = useState(0);
   const [openIndex, setOpenIndex] = useState(0);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const photoWidth = photos.length > 1 ? stripWidth - GAP - NEXT_PHOTO_WIDTH : stripWidth;
 
   function openPhoto(index: number): void {
     setOpenIndex(index);
@@ -32,7 +30,7 @@ export function PhotoStrip({photos}: {photos: PlaceImage[]}) {
         horizontal
         showsHorizontalScrollIndicator={false}
         decelerationRate="fast"
-        snapToInterval={photoWidth + GAP}
+        snapToInterval={stripWidth + GAP}
         contentContainerStyle={{gap: GAP}}>
         {photos.map((photo, index) => (
           <Pressable
@@ -41,13 +39,22 @@ export function PhotoStrip({photos}: {photos: PlaceImage[]}) {
             label={`Photo ${index + 1} of ${photos.length}: ${photo.description}`}
             onPress={() => openPhoto(index)}
             className="items-center justify-center overflow-hidden rounded-xl bg-muted"
-            style={{width: Math.max(photoWidth, 0)}}>
+            style={{width: stripWidth}}>
             <Icon name="image-outline" size={32} color="outline" />
             <Image
               source={{uri: photo.url}}
               accessibilityIgnoresInvertColors
               className="absolute inset-0"
             />
+            {photos.length > 1 && (
+              <View className="absolute bottom-2 right-2">
+                <Badge
+                  label={`${index + 1}/${photos.length}`}
+                  tone="neutral"
+                  icon="image-multiple-outline"
+                />
+              </View>
+            )}
           </Pressable>
         ))}
       </ScrollView>

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import {View} from 'react-native';
 
 import type {PlaceDetail} from '@/api/generated';
@@ -14,7 +15,11 @@ interface PlaceHeaderProps {
 /** Repeats the name once the heading has scrolled away, without taking screen-reader focus. */
 export function PlaceHeader({place, isNameVisible}: PlaceHeaderProps) {
   return (
-    <View className="min-h-14 w-full max-w-page flex-row items-center gap-1 self-center px-2.5">
+    <View
+      className={clsx(
+        'min-h-14 w-full max-w-page flex-row items-center gap-1 self-center border-b px-2.5',
+        isNameVisible ? 'border-divider' : 'border-transparent',
+      )}>
       <BackButton />
       <View aria-hidden className="flex-1">
         {isNameVisible && (

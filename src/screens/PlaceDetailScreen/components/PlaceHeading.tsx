@@ -38,7 +38,7 @@ function describeSummary({place, distanceMeters}: PlaceHeadingProps): string {
 }
 
 export function PlaceHeading({place, distanceMeters}: PlaceHeadingProps) {
-  const {isCramped} = useLayout();
+  const {isWide, isCramped} = useLayout();
   const kindAndDistance = [
     getKind(place),
     distanceMeters !== undefined && formatDistance(distanceMeters),
@@ -56,21 +56,24 @@ export function PlaceHeading({place, distanceMeters}: PlaceHeadingProps) {
             accessible
             role="group"
             aria-label={describeSummary({place, distanceMeters})}
-            className="flex-row flex-wrap items-center gap-x-2">
+            className="flex-row flex-wrap items-center gap-x-3">
             <Text variant="small" className="shrink">
               {kindAndDistance.filter(Boolean).join(' · ')}
             </Text>
             {place.ratingAvg !== null && (
-              <View className="max-w-full flex-row items-center gap-0.5">
+              <View className="flex-row items-center gap-0.5">
                 <Icon name="star" size={16} color="star" />
-                <Text variant="small" className="shrink">
-                  {`${place.ratingAvg.toFixed(1)} (${place.ratingCount}) · Access ${place.accessibilityRatingAvg?.toFixed(1)}`}
-                </Text>
+                <Text variant="small">{`${place.ratingAvg.toFixed(1)} (${place.ratingCount})`}</Text>
               </View>
+            )}
+            {place.accessibilityRatingAvg !== null && (
+              <Text variant="small">{`Access ${place.accessibilityRatingAvg.toFixed(1)}`}</Text>
             )}
           </View>
         </View>
-        {place.photos.length === 0 && !isCramped && <PlaceThumbnail place={place} size={80} />}
+        {place.photos.length === 0 && !isWide && !isCramped && (
+          <PlaceThumbnail place={place} size={80} />
+        )}
       </View>
     </View>
   );

@@ -8,6 +8,7 @@ import {Pressable} from '@/components/Pressable';
 import {Text} from '@/components/Text';
 import {useLayout} from '@/hooks/useLayout';
 
+import {CategoryBanner} from './CategoryBanner';
 import {PhotoStrip} from './PhotoStrip';
 
 export function PlaceMedia({place}: {place: PlaceDetail}) {
@@ -16,7 +17,7 @@ export function PlaceMedia({place}: {place: PlaceDetail}) {
   const hasPhotos = place.photos.length > 0;
   const isTourBeside = hasPhotos && !isWide && !isCramped;
 
-  if (!hasPhotos && !place.tourVideoUrl) {
+  if (!hasPhotos && !place.tourVideoUrl && !isWide) {
     return null;
   }
   return (
@@ -26,6 +27,7 @@ export function PlaceMedia({place}: {place: PlaceDetail}) {
           <PhotoStrip photos={place.photos} />
         </View>
       )}
+      {!hasPhotos && isWide && <CategoryBanner place={place} />}
       {place.tourVideoUrl && (
         <Pressable
           role="button"

@@ -4,9 +4,11 @@ import type {PlaceDetail} from '@/api/generated';
 import {Notice} from '@/components/Notice';
 import {Text} from '@/components/Text';
 import {getLocality} from '@/components/places/placeCardContent';
+import {useLayout} from '@/hooks/useLayout';
 
 import {InfoRow} from '../components/InfoRow';
 import {OpeningHours} from '../components/OpeningHours';
+import {PlaceActions} from '../components/PlaceActions';
 import {PlaceHeading} from '../components/PlaceHeading';
 import {PlaceMedia} from '../components/PlaceMedia';
 
@@ -24,9 +26,12 @@ function formatAddress(place: PlaceDetail): string {
 interface OverviewSectionProps {
   place: PlaceDetail;
   distanceMeters?: number;
+  /** Shows the actions here, for layouts without a bottom bar. */
+  hasActions: boolean;
 }
 
-export function OverviewSection({place, distanceMeters}: OverviewSectionProps) {
+export function OverviewSection({place, distanceMeters, hasActions}: OverviewSectionProps) {
+  const {isWide} = useLayout();
   const address = formatAddress(place);
   return (
     <View className="gap-4">
@@ -35,13 +40,14 @@ export function OverviewSection({place, distanceMeters}: OverviewSectionProps) {
         <Notice tone="negative" message={STATUS_MESSAGES[place.status]} isAnnounced={false} />
       )}
       <PlaceMedia place={place} />
+      {hasActions && <PlaceActions place={place} />}
       <View>
         {address !== '' && (
           <InfoRow icon="map-marker-outline">
             <Text selectable>{address}</Text>
           </InfoRow>
         )}
-        {place.status === 'listed' && <OpeningHours place={place} />}
+        {place.status === 'listed' && <OpeningHours place={place} isInitiallyExpanded={isWide} />}
       </View>
     </View>
   );
