@@ -5,6 +5,7 @@ import type {PlaceDetail} from '@/api/generated';
 import {Screen} from '@/components/Screen';
 import {ScrollContent} from '@/components/ScrollContent';
 import {SectionBand} from '@/components/SectionBand';
+import {CorrectionSection} from '@/components/corrections/CorrectionSection';
 import {ReviewsSection} from '@/components/reviews/ReviewsSection';
 import {useExperiencedCounts} from '@/hooks/useExperiencedCounts';
 import {useLayout} from '@/hooks/useLayout';
@@ -27,21 +28,21 @@ interface PlacePageProps {
 export function PlacePage({place, distanceMeters, banner}: PlacePageProps) {
   const {isWide, isCramped} = useLayout();
   const [isScrolled, setIsScrolled] = useState(false);
-  // With large text, a fixed bar would cover a third of the screen and cut the name short.
-  const isCompact = !isWide && !isCramped;
+  // With large text, a fixed bar would cover a third of the screen.
+  const hasBottomBar = !isWide && !isCramped;
   const experiencedCounts = useExperiencedCounts({targetType: 'place', targetId: place.id});
 
   const overview = (
     <View className="gap-4 px-5 pb-4">
       {banner}
-      <OverviewSection place={place} distanceMeters={distanceMeters} hasActions={!isCompact} />
+      <OverviewSection place={place} distanceMeters={distanceMeters} hasActions={!hasBottomBar} />
     </View>
   );
 
   return (
     <Screen
-      header={<PlaceHeader place={place} isNameVisible={isScrolled && isCompact} />}
-      footer={isCompact && <PlaceActions place={place} />}>
+      header={<PlaceHeader place={place} isNameVisible={isScrolled && !isWide && !isCramped} />}
+      footer={hasBottomBar && <PlaceActions place={place} />}>
       <View className="w-full max-w-page flex-1 flex-row self-center">
         {isWide && (
           <View className="w-[46%] border-r border-divider">
@@ -60,6 +61,12 @@ export function PlacePage({place, distanceMeters, banner}: PlacePageProps) {
             <SectionBand />
             <AccessibilitySection place={place} experiencedCounts={experiencedCounts} />
             <SectionBand />
+            {place.status === 'listed' && (
+              <>
+                <CorrectionSection placeId={place.id} placeName={place.name} />
+                <SectionBand />
+              </>
+            )}
             <ReviewsSection targetType="place" targetId={place.id} targetName={place.name} />
           </ScrollContent>
         </View>

@@ -2,20 +2,14 @@ import clsx from 'clsx';
 import {View} from 'react-native';
 
 import type {PlaceFact} from '@/api/generated';
-import {Badge} from '@/components/Badge';
 import {Icon} from '@/components/Icon';
 import {Text} from '@/components/Text';
+import {VALUE_BADGES, ValueBadge} from '@/components/needs/ValueBadge';
 import {useCriterionLabel} from '@/hooks/useCriteria';
 import {useLayout} from '@/hooks/useLayout';
 import {getCriterionIcon} from '@/utils/criteria';
 
 import {formatExperience, formatSource} from '../placeFacts';
-
-const VALUE_BADGES = {
-  yes: {label: 'Yes', tone: 'positive', icon: 'check'},
-  no: {label: 'No', tone: 'negative', icon: 'close'},
-  unknown: {label: 'Unknown', tone: 'neutral', icon: 'help'},
-} as const;
 
 interface FactRowProps {
   fact: PlaceFact;
@@ -25,14 +19,14 @@ interface FactRowProps {
 export function FactRow({fact, reviewerCount}: FactRowProps) {
   const {isCramped} = useLayout();
   const label = useCriterionLabel()(fact.criterionId);
-  const badge = VALUE_BADGES[fact.value];
+  const valueLabel = VALUE_BADGES[fact.value].label;
   const evidence = [formatSource(fact), formatExperience(reviewerCount)].filter(Boolean);
 
   return (
     <View
       accessible
       role="group"
-      aria-label={[`${label}: ${badge.label}`, fact.note, ...evidence].filter(Boolean).join(', ')}
+      aria-label={[`${label}: ${valueLabel}`, fact.note, ...evidence].filter(Boolean).join(', ')}
       className="flex-row gap-3 py-2.5">
       {!isCramped && <Icon name={getCriterionIcon(fact.criterionId)} color="body" />}
       <View className="flex-1 gap-0.5">
@@ -40,7 +34,7 @@ export function FactRow({fact, reviewerCount}: FactRowProps) {
           <Text variant="label" className="shrink">
             {label}
           </Text>
-          <Badge {...badge} />
+          <ValueBadge value={fact.value} />
         </View>
         {fact.note && (
           <Text variant="small" color="heading">
