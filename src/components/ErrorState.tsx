@@ -1,3 +1,5 @@
+import type {ReactNode} from 'react';
+
 import {getErrorMessage, isConnectionError} from '@/api/errors';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useIsOnline} from '@/hooks/useIsOnline';
@@ -8,9 +10,16 @@ interface ErrorStateProps {
   error: unknown;
   onRetry: () => void;
   title?: string;
+  /** Further actions, below "Try again". */
+  children?: ReactNode;
 }
 
-export function ErrorState({error, onRetry, title = 'This didn’t load'}: ErrorStateProps) {
+export function ErrorState({
+  error,
+  onRetry,
+  title = 'This didn’t load',
+  children,
+}: ErrorStateProps) {
   const isOnline = useIsOnline();
   const visibleTitle = isOnline ? title : 'You are offline';
   useAnnouncement(visibleTitle);
@@ -19,7 +28,8 @@ export function ErrorState({error, onRetry, title = 'This didn’t load'}: Error
       illustration={isConnectionError(error) ? 'antenna' : 'rainCloud'}
       title={visibleTitle}
       message={isOnline ? getErrorMessage(error) : 'This will load when you are back online.'}
-      action={{label: 'Try again', onPress: () => onRetry()}}
-    />
+      action={{label: 'Try again', onPress: () => onRetry()}}>
+      {children}
+    </EmptyState>
   );
 }

@@ -17,6 +17,7 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   ref?: Ref<FlashListRef<Item>>;
   emptyState: ReactElement;
   errorTitle?: string;
+  errorAction?: ReactElement;
   /** `page` suits a grid; `reading` suits one column. */
   width?: 'reading' | 'page';
 }
@@ -26,6 +27,7 @@ export function PagedList<Item extends {id: string}>({
   query,
   emptyState,
   errorTitle,
+  errorAction,
   width = 'reading',
   ...listProps
 }: PagedListProps<Item>) {
@@ -50,7 +52,11 @@ export function PagedList<Item extends {id: string}>({
       return emptyState;
     }
     if (query.isError) {
-      return <ErrorState title={errorTitle} error={query.error} onRetry={query.refetch} />;
+      return (
+        <ErrorState title={errorTitle} error={query.error} onRetry={query.refetch}>
+          {errorAction}
+        </ErrorState>
+      );
     }
     return <ListSkeleton />;
   }

@@ -8,6 +8,7 @@ import {PagedList} from '@/components/PagedList';
 import {SEARCH_FAILED_MESSAGE} from '../resultsText';
 import type {PlaceSearchState} from '../usePlaceSearch';
 import {NoResults} from './NoResults';
+import {RecentSearchesButton} from './RecentSearchesButton';
 import {ResultCard} from './ResultCard';
 import {ResultsSummary} from './ResultsSummary';
 
@@ -43,6 +44,7 @@ export function ResultsList({
         ref={listRef}
         query={query}
         renderItem={renderItem}
+        errorAction={<RecentSearchesButton />}
         errorTitle={SEARCH_FAILED_MESSAGE}
         ListHeaderComponent={
           <ResultsSummary

@@ -48,7 +48,7 @@ export function getRegionArea(region: MapRegion): Required<SearchArea> {
   const radiusKm = Math.max(MINIMUM_RADIUS_KM, heightKm / 2, widthKm / 2);
   return {
     lat: region.lat,
-    lon: wrapLongitude(region.lon),
+    lon: Number(wrapLongitude(region.lon).toFixed(6)),
     radiusKm: Math.min(Math.max(...RADII_KM), Number(radiusKm.toFixed(1))),
   };
 }

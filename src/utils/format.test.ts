@@ -1,0 +1,19 @@
+import {formatDistance, formatSpokenDistance} from './format';
+
+test.each([
+  [347, '350 m'],
+  [994, '990 m'],
+  [996, '1 km'],
+  [1240, '1.2 km'],
+  [12_600, '13 km'],
+])('%i metres is displayed as %s', (meters, expected) => {
+  expect(formatDistance(meters)).toBe(expected);
+});
+
+test.each([
+  [350, '350 metres'],
+  [1000, '1 kilometre'],
+  [1240, '1.2 kilometres'],
+])('%i metres is spoken as %s', (meters, expected) => {
+  expect(formatSpokenDistance(meters)).toBe(expected);
+});
