@@ -1,7 +1,5 @@
 """Loads the sample data once: `server/.venv/bin/python -m dev.sample_data`."""
 
-from sqlalchemy import make_url, select
-
 from dev.sample_data.accounts import MODERATOR_EMAIL, create_accounts
 from dev.sample_data.articles import create_articles
 from dev.sample_data.corrections import create_corrections
@@ -9,6 +7,8 @@ from dev.sample_data.drawing import cafe_tour
 from dev.sample_data.events import create_events
 from dev.sample_data.places import create_places
 from dev.sample_data.reviews import create_reviews
+from sqlalchemy import make_url, select
+
 from waywell import create_app
 from waywell.accounts.models import User
 from waywell.config import load_settings

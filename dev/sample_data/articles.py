@@ -4,6 +4,7 @@ from datetime import timedelta
 
 from dev.sample_data.content_files import read_content
 from dev.sample_data.pictures import store_picture
+
 from waywell.accounts.models import User
 from waywell.articles.editing import ArticleContent, create_article, publish_article
 from waywell.database import get_current_time

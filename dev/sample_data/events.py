@@ -7,6 +7,7 @@ from zoneinfo import ZoneInfo
 from dev.sample_data.accounts import SampleAccounts
 from dev.sample_data.content_files import read_content
 from dev.sample_data.pictures import store_picture
+
 from waywell.cities.service import search_cities
 from waywell.database import db, get_current_time
 from waywell.events.models import Event, EventStatus

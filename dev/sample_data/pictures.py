@@ -5,6 +5,7 @@ from typing import Any
 from dev.sample_data.drawing.exteriors import Subject
 from dev.sample_data.drawing.palettes import PALETTES
 from dev.sample_data.drawing.scenes import render_scene
+
 from waywell.media.service import store_photo
 
 

@@ -7,6 +7,7 @@ from dev.sample_data.content_files import read_content
 from dev.sample_data.drawing.exteriors import Subject
 from dev.sample_data.drawing.palettes import PALETTES
 from dev.sample_data.drawing.scenes import render_scene
+
 from waywell.accounts.models import User
 from waywell.database import db
 from waywell.media.place_photos import add_place_photo

@@ -4,6 +4,7 @@ from datetime import timedelta
 
 from dev.sample_data.accounts import SampleAccounts
 from dev.sample_data.content_files import read_content
+
 from waywell.database import db, get_current_time
 from waywell.places.models import Place
 from waywell.reviews.models import Review

@@ -2,12 +2,12 @@
 
 from collections.abc import Callable
 
-from celery.signals import worker_init
+from celery.signals import worker_init, worker_ready
 
 from waywell import create_app
 from waywell.jobs.clean_up import delete_expired_data
 from waywell.jobs.outgoing_mail import send_due_mail
-from waywell.jobs.queue import TaskName, get_celery
+from waywell.jobs.queue import TASK_INTERVALS, TaskName, get_celery
 from waywell.tours.processing import process_pending_tours
 
 flask_app = create_app()
@@ -32,3 +32,10 @@ def declare_queue(**_arguments: object) -> None:
     """Create the broker's tables before the consumer and beat both try to."""
     with celery.connection_for_write() as connection:
         celery.amqp.default_queue(connection).declare()
+
+
+@worker_ready.connect
+def resume_pending_work(**_arguments: object) -> None:
+    """Beat would first wait for a whole interval."""
+    for task_name in TASK_INTERVALS:
+        celery.send_task(task_name.value)

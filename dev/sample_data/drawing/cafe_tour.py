@@ -4,8 +4,6 @@ import math
 from io import BytesIO
 
 import av
-from PIL import Image
-
 from dev.sample_data.drawing import props
 from dev.sample_data.drawing.palettes import (
     CREAM,
@@ -20,6 +18,7 @@ from dev.sample_data.drawing.palettes import (
     lighten_colour,
 )
 from dev.sample_data.drawing.panorama import Panorama, Plane
+from PIL import Image
 
 DESCRIPTION = (
     "You are in the middle of a bright, square room with a level wooden floor. The counter has a "

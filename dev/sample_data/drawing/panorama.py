@@ -7,9 +7,8 @@ import math
 from itertools import pairwise
 
 import numpy as np
-from PIL import Image, ImageDraw
-
 from dev.sample_data.drawing.canvas import Point, Surface
+from PIL import Image, ImageDraw
 
 Vector = tuple[float, float, float]
 

@@ -2,6 +2,7 @@ from io import BytesIO
 
 from PIL import Image
 
+from waywell.config import get_settings
 from waywell.database import db
 from waywell.media.models import Media, MediaKind, PlacePhoto
 from waywell.media.storage import generate_storage_key
@@ -30,3 +31,7 @@ def create_place_photo(place, description="A level entrance.", position=0):
     db.session.add(photo)
     db.session.flush()
     return photo
+
+
+def list_stored_files():
+    return sorted(path.name for path in get_settings().media_directory.rglob("*.*"))

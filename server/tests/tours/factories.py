@@ -1,4 +1,5 @@
 from io import BytesIO
+from tempfile import NamedTemporaryFile
 
 import av
 import numpy as np
@@ -26,8 +27,14 @@ def build_video_file(size=(720, 360), frame_count=5, frame_rate=5, audio_layout=
     width, height = size
     pixels = np.zeros((height, width, 3), np.uint8)
     pixels[:, :, 0] = np.linspace(0, 255, width)
-    file = BytesIO()
-    with av.open(file, "w", format="mp4") as container:
+    with NamedTemporaryFile() as file:
+        write_video(file.name, pixels, frame_count, frame_rate, audio_layout)
+        return BytesIO(file.read())
+
+
+def write_video(path, pixels, frame_count, frame_rate, audio_layout):
+    height, width, _ = pixels.shape
+    with av.open(path, "w", format="mp4", options={"movflags": "+faststart"}) as container:
         video = container.add_stream(
             "libx264", rate=frame_rate, width=width, height=height, options={"preset": "ultrafast"}
         )
@@ -44,5 +51,3 @@ def build_video_file(size=(720, 360), frame_count=5, frame_rate=5, audio_layout=
             frame.pts = frame_index
             container.mux(video.encode(frame))
         container.mux(video.encode(None))
-    file.seek(0)
-    return file

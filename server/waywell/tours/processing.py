@@ -16,6 +16,7 @@ from waywell.tours.rendition import UnusableVideoError, write_rendition
 
 logger = logging.getLogger(__name__)
 
+LOCK_KEY = func.hashtext("process_pending_tours")
 # Bounds the retries of a file that crashes the worker.
 MAX_ATTEMPT_COUNT = 5
 INTERRUPTED_MESSAGE = "Processing stopped several times on this video. Export it again, then retry."
@@ -27,8 +28,7 @@ def process_pending_tours() -> None:
     PostgreSQL releases the lock of a killed process, so the next call resumes its tour.
     """
     with db.engine.begin() as lock_connection:
-        lock_key = func.hashtext("process_pending_tours")
-        if not lock_connection.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
+        if not lock_connection.scalar(select(func.pg_try_advisory_xact_lock(LOCK_KEY))):
             return
         while tour := find_pending_tour():
             process_tour(tour)

@@ -1,0 +1,1 @@
+from tests.media.conftest import media_directory  # noqa: F401
