@@ -8,3 +8,5 @@ worker_connections = 5000
 graceful_timeout = 10
 # No access log: a query string holds a position and needs. The application logs each request.
 accesslog = None
+# Nothing uses it, and two instances would share its default path.
+control_socket_disable = True

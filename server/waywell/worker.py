@@ -2,9 +2,10 @@
 
 from collections.abc import Callable
 
-from celery.signals import worker_init, worker_ready
+from celery.signals import worker_ready
 
 from waywell import create_app
+from waywell.backoffice.spreadsheet_uploads import process_uploads
 from waywell.jobs.clean_up import delete_expired_data
 from waywell.jobs.outgoing_mail import send_due_mail
 from waywell.jobs.queue import TASK_INTERVALS, TaskName, get_celery
@@ -24,14 +25,8 @@ def register_task(task_name: TaskName, function: Callable[[], None]) -> None:
 
 register_task(TaskName.SEND_MAIL, send_due_mail)
 register_task(TaskName.PROCESS_TOURS, process_pending_tours)
+register_task(TaskName.PROCESS_SPREADSHEETS, process_uploads)
 register_task(TaskName.CLEAN_UP, delete_expired_data)
-
-
-@worker_init.connect
-def declare_queue(**_arguments: object) -> None:
-    """Create the broker's tables before the consumer and beat both try to."""
-    with celery.connection_for_write() as connection:
-        celery.amqp.default_queue(connection).declare()
 
 
 @worker_ready.connect

@@ -179,7 +179,7 @@ def render_cafe_tour() -> BytesIO:
     file = BytesIO()
     with av.open(file, "w", format="mp4") as container:
         stream = container.add_stream("libx264", FRAME_RATE, {"preset": "ultrafast", "crf": "16"})
-        stream.width, stream.height = VIDEO_SIZE
+        stream.cctx.width, stream.cctx.height = VIDEO_SIZE
         for frame_index in range(FRAME_COUNT):
             container.mux(stream.encode(av.VideoFrame.from_image(draw_frame(room, frame_index))))
         container.mux(stream.encode(None))

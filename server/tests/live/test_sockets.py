@@ -2,12 +2,12 @@ from contextlib import ExitStack
 
 import httpx
 import pytest
-from sqlalchemy import delete, text
+from sqlalchemy import delete, func, select, text
 
 from tests.accounts.factories import create_auth_headers, create_moderator, create_user
 from tests.live.sockets import open_socket
 from tests.places.factories import create_place
-from tests.processes import run_web
+from tests.processes import run_web, wait_until
 from waywell.accounts.models import Role, SessionToken
 from waywell.accounts.tokens import issue_token
 from waywell.database import db
@@ -17,11 +17,21 @@ from waywell.live.publish import MODERATORS_ROOM, Topic, get_user_room, publish_
 SENTINEL_UPDATE = {"room": "place:999", "topic": "reviews", "ids": ["1"]}
 
 
+def list_listener_pids():
+    db.session.rollback()
+    return db.session.scalars(
+        text(
+            "SELECT pid FROM pg_stat_activity "
+            "WHERE datname = current_database() AND state = 'idle' AND query LIKE 'LISTEN %'"
+        )
+    ).all()
+
+
 @pytest.fixture(scope="module")
 def web(session_app, settings):
     with run_web(settings) as process:
-        with open_socket(process.url) as client:
-            client.receive_event("resync")
+        with open_socket(process.url), session_app.app_context():
+            wait_until(list_listener_pids)
         yield process
 
 
@@ -138,12 +148,7 @@ def test_revoked_token_is_disconnected_before_the_next_update(connect):
 def test_clients_are_told_to_refetch_after_the_listener_reconnects(connect):
     client = connect()
 
-    db.session.execute(
-        text(
-            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
-            "WHERE datname = current_database() AND query LIKE 'LISTEN %'"
-        )
-    )
+    db.session.execute(select(func.pg_terminate_backend(list_listener_pids()[0])))
     client.receive_event("resync")
     commit_with_sentinel()
 

@@ -41,7 +41,7 @@ def write_video(path, pixels, frame_count, frame_rate, audio_layout):
         if audio_layout:
             audio = container.add_stream("aac", rate=AUDIO_RATE, layout=audio_layout)
             times = np.arange(int(AUDIO_RATE * frame_count / frame_rate)) / AUDIO_RATE
-            samples = np.tile(0.5 * np.sin(2 * np.pi * 440 * times), (audio.channels, 1))
+            samples = np.tile(0.5 * np.sin(2 * np.pi * 440 * times), (audio.cctx.channels, 1))
             tone = av.AudioFrame.from_ndarray(samples.astype(np.float32), "fltp", audio_layout)
             tone.sample_rate = AUDIO_RATE
             tone.pts = 0

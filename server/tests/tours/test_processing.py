@@ -45,7 +45,10 @@ def test_rendition_spans_460_by_120_degrees(source_size, expected_size):
 
     with open_rendition(tour) as container:
         stream = container.streams.video[0]
-        assert (stream.codec.name, stream.width, stream.height) == ("h264", *expected_size)
+        assert (stream.cctx.codec.name, stream.cctx.width, stream.cctx.height) == (
+            "h264",
+            *expected_size,
+        )
 
 
 def test_rendition_repeats_its_first_100_degrees():

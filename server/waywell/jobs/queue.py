@@ -25,6 +25,7 @@ class TaskName(StrEnum):
 TASK_INTERVALS = {
     TaskName.SEND_MAIL: timedelta(seconds=30),
     TaskName.PROCESS_TOURS: timedelta(seconds=15),
+    TaskName.PROCESS_SPREADSHEETS: timedelta(seconds=15),
     TaskName.CLEAN_UP: timedelta(minutes=10),
 }
 BROKER_TIMEOUT_SECONDS = 2
@@ -41,8 +42,8 @@ def create_celery(settings: Settings) -> Celery:
         broker_connection_max_retries=None,
         task_publish_retry=False,
         task_ignore_result=True,
-        # One process may transcode for minutes; the other stays free for mail.
-        worker_concurrency=2,
+        # A transcode and an import can each take minutes; the third process is free for mail.
+        worker_concurrency=3,
         worker_prefetch_multiplier=1,
         worker_enable_remote_control=False,
         # The schedule is held in memory: every task is safe to repeat or to run late.

@@ -28,7 +28,7 @@ def copy_video(source: IO[bytes], path: Path) -> tuple[int, int]:
     try:
         with open_video(path) as container:
             stream = container.streams.video[0]
-            size = (stream.width, stream.height)
+            size = (stream.cctx.width, stream.cctx.height)
             duration_seconds = (container.duration or 0) / av.time_base
     except (av.FFmpegError, IndexError, AttributeError):
         raise InvalidInputError.for_field("file", UNREADABLE_VIDEO_MESSAGE) from None

@@ -64,17 +64,17 @@ def write_rendition(source_path: Path, video_path: Path, poster_path: Path) -> t
 
 def transcode(source: InputContainer, output: OutputContainer) -> tuple[int, int]:
     source_video = source.streams.video[0]
-    source_video.thread_type = "AUTO"
+    source_video.cctx.thread_type = "AUTO"
     check_projection(source_video)
-    pixels_per_degree = min(MAX_PIXELS_PER_DEGREE, math.ceil(source_video.width / 360))
+    pixels_per_degree = min(MAX_PIXELS_PER_DEGREE, math.ceil(source_video.cctx.width / 360))
     frame_rate = min(MAX_FRAME_RATE, source_video.average_rate or MAX_FRAME_RATE)
 
     video = output.add_stream("libx264", rate=frame_rate, options=ENCODER_OPTIONS)
-    video.width = (360 + OVERLAP_DEGREES) * pixels_per_degree
-    video.height = VERTICAL_DEGREES * pixels_per_degree
-    video.thread_type = "AUTO"
+    video.cctx.width = (360 + OVERLAP_DEGREES) * pixels_per_degree
+    video.cctx.height = VERTICAL_DEGREES * pixels_per_degree
+    video.cctx.thread_type = "AUTO"
     # A track that FFmpeg cannot decode, such as Apple's spatial audio, has no codec context.
-    source_audio = [stream for stream in source.streams.audio if stream.codec_context][:1]
+    source_audio = [stream for stream in source.streams.audio if stream.cctx][:1]
     audio = output.add_stream("aac", rate=48000, layout="stereo") if source_audio else None
 
     graph = None
@@ -96,16 +96,18 @@ def transcode(source: InputContainer, output: OutputContainer) -> tuple[int, int
     output.mux(video.encode(None))
     if audio:
         output.mux(audio.encode(None))
-    return video.width, video.height
+    return video.cctx.width, video.cctx.height
 
 
 def check_projection(stream: av.VideoStream) -> None:
-    if not stream.codec_context or not stream.height:
+    if not stream.cctx or not stream.cctx.height:
         raise UnusableVideoError(UNREADABLE_VIDEO_MESSAGE)
-    aspect_ratio = Fraction(stream.width, stream.height) * (stream.sample_aspect_ratio or 1)
+    aspect_ratio = Fraction(stream.cctx.width, stream.cctx.height) * (
+        stream.sample_aspect_ratio or 1
+    )
     if not math.isclose(aspect_ratio, 2, rel_tol=ASPECT_RATIO_TOLERANCE):
         raise UnusableVideoError(
-            f"This video is {stream.width} × {stream.height} pixels. A 360° tour must be twice "
+            f"This video is {stream.cctx.width} × {stream.cctx.height} pixels. A 360° tour must be twice "
             "as wide as it is tall. Export it as “equirectangular” from your camera’s app."
         )
 
