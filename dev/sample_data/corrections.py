@@ -1,6 +1,7 @@
 """Sample suggestions: one of each kind waiting, and two decided ones for the sample member."""
 
 from dev.sample_data.accounts import SampleAccounts
+
 from waywell.cities.service import search_cities
 from waywell.corrections.queue import approve_correction, reject_correction
 from waywell.corrections.schemas import (

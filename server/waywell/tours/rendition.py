@@ -102,12 +102,11 @@ def transcode(source: InputContainer, output: OutputContainer) -> tuple[int, int
 def check_projection(stream: av.VideoStream) -> None:
     if not stream.cctx or not stream.cctx.height:
         raise UnusableVideoError(UNREADABLE_VIDEO_MESSAGE)
-    aspect_ratio = Fraction(stream.cctx.width, stream.cctx.height) * (
-        stream.sample_aspect_ratio or 1
-    )
+    width, height = stream.cctx.width, stream.cctx.height
+    aspect_ratio = Fraction(width, height) * (stream.sample_aspect_ratio or 1)
     if not math.isclose(aspect_ratio, 2, rel_tol=ASPECT_RATIO_TOLERANCE):
         raise UnusableVideoError(
-            f"This video is {stream.cctx.width} × {stream.cctx.height} pixels. A 360° tour must be twice "
+            f"This video is {width} × {height} pixels. A 360° tour must be twice "
             "as wide as it is tall. Export it as “equirectangular” from your camera’s app."
         )
 
