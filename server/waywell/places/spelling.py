@@ -39,7 +39,7 @@ def correct_spelling(words: Sequence[str]) -> list[str]:
         return list(words)
     db.session.execute(SET_SIMILARITY)
     rows = db.session.execute(CORRECTIONS, {"words": correctable_words})
-    corrections = {typed: corrected for typed, corrected in rows}
+    corrections = {row.typed: row.word for row in rows}
     return [corrections.get(word, word) for word in words]
 
 
