@@ -158,6 +158,18 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("place", schema=None) as batch_op:
         batch_op.create_index(
+            batch_op.f("ix_place_certified_at"),
+            ["certified_at"],
+            unique=False,
+            postgresql_where=sa.text("certified_at IS NOT NULL"),
+        )
+        batch_op.create_index(
+            "ix_place_not_listed",
+            ["status", "id"],
+            unique=False,
+            postgresql_where=sa.text("status <> 'listed'"),
+        )
+        batch_op.create_index(
             "ix_place_search",
             ["certified", "yes_count", "lat_band", "lon"],
             unique=False,
@@ -1049,6 +1061,11 @@ def downgrade() -> None:
             "ix_place_search",
             postgresql_include=["id", "yes_mask", "x", "y", "z", "category", "search_text"],
             postgresql_where=sa.text("status = 'listed'"),
+        )
+        batch_op.drop_index("ix_place_not_listed", postgresql_where=sa.text("status <> 'listed'"))
+        batch_op.drop_index(
+            batch_op.f("ix_place_certified_at"),
+            postgresql_where=sa.text("certified_at IS NOT NULL"),
         )
 
     op.drop_table("place")

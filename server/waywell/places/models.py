@@ -75,6 +75,9 @@ class Place(Base):
             postgresql_using="gin",
             postgresql_ops={"search_text": "gin_trgm_ops"},
         ),
+        # For the back office's lists.
+        Index(None, "certified_at", postgresql_where=text("certified_at IS NOT NULL")),
+        Index("ix_place_not_listed", "status", "id", postgresql_where=text("status <> 'listed'")),
     )
 
     id: Mapped[PrimaryKey]
