@@ -1,13 +1,10 @@
-import {watch} from 'node:fs';
-import path from 'node:path';
 import {parseArgs} from 'node:util';
 
 import {createDatabase, deleteStackData, populateDatabase} from './database';
 import {startMailServer} from './mailServer';
+import {reloadOnChange} from './reloadOnChange';
 import {buildViteCommand, runStack, startServer, waitUntilAvailable} from './stack';
-import {SERVER_DIRECTORY, getNodeExecutable, getStackSettings} from './stackSettings';
-
-const RELOADED_FILE_PATTERN = /\.(py|html|css|js)$/;
+import {getNodeExecutable, getStackSettings} from './stackSettings';
 
 const {values: options} = parseArgs({
   options: {
@@ -42,12 +39,7 @@ runStack(settings, console.log, async processes => {
       args: ['start', '--no-interactive'],
     });
   }
-  const webProcess = await startServer(settings, processes, 1);
-  watch(path.join(SERVER_DIRECTORY, 'waywell'), {recursive: true}, (_event, fileName) => {
-    if (fileName && RELOADED_FILE_PATTERN.test(fileName)) {
-      webProcess.kill('SIGHUP');
-    }
-  });
+  reloadOnChange(await startServer(settings, processes, 1));
   await waitUntilAvailable(settings.previewUrl);
 
   console.log(`
