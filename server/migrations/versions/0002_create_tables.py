@@ -47,10 +47,11 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("city_name", schema=None) as batch_op:
         batch_op.create_index(
-            batch_op.f("ix_city_name_weight"),
-            ["weight"],
+            "ix_city_name_prominent",
+            ["name"],
             unique=False,
-            postgresql_include=["name", "city_id"],
+            postgresql_include=["city_id", "weight"],
+            postgresql_where=sa.text("weight >= 20000"),
         )
 
     op.create_table(
@@ -1073,7 +1074,9 @@ def downgrade() -> None:
     op.drop_table("criterion")
     with op.batch_alter_table("city_name", schema=None) as batch_op:
         batch_op.drop_index(
-            batch_op.f("ix_city_name_weight"), postgresql_include=["name", "city_id"]
+            "ix_city_name_prominent",
+            postgresql_include=["city_id", "weight"],
+            postgresql_where=sa.text("weight >= 20000"),
         )
 
     op.drop_table("city_name")

@@ -1,9 +1,11 @@
 """Cities from GeoNames, and every name that each is known by."""
 
-from sqlalchemy import BigInteger, Index, Text
+from sqlalchemy import BigInteger, Index, Text, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from waywell.database import Base
+
+PROMINENT_WEIGHT = 20_000
 
 
 class City(Base):
@@ -25,9 +27,17 @@ class CityName(Base):
     """A normalised name. It is only ever written with its city, so it has no foreign key."""
 
     __tablename__ = "city_name"
-    __table_args__ = (Index(None, "weight", postgresql_include=["name", "city_id"]),)
+    __table_args__ = (
+        Index(
+            "ix_city_name_prominent",
+            "name",
+            postgresql_include=["city_id", "weight"],
+            postgresql_where=text(f"weight >= {PROMINENT_WEIGHT}"),
+        ),
+    )
 
     # The C collation lets the primary key serve prefix matches.
     name: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
     city_id: Mapped[int] = mapped_column(BigInteger, primary_key=True)
+    # The city's population, reduced for an alternate name.
     weight: Mapped[int]

@@ -2,7 +2,7 @@
 
 from sqlalchemy import ColumnElement, func, select
 
-from waywell.cities.models import City, CityName
+from waywell.cities.models import PROMINENT_WEIGHT, City, CityName
 from waywell.database import db
 from waywell.errors import NotFoundError
 from waywell.text import normalize_text
@@ -29,10 +29,21 @@ def search_cities(q: str, limit: int = 10, *, exact: bool = False) -> list[City]
     if not name:
         return []
     name_limit = MAX_QUALIFIED_CANDIDATES if qualifier_words else limit * NAMES_PER_CITY
-    cities = list_cities_by_name(CityName.name == name, name_limit)
+    conditions = [CityName.name == name]
     if not exact:
-        cities += list_cities_by_name(CityName.name.like(f"{name}%"), name_limit)
-    return [city for city in dict.fromkeys(cities) if is_located_in(city, qualifier_words)][:limit]
+        has_prefix = CityName.name.like(f"{name}%")
+        # A short prefix matches thousands of names, but the prominent ones usually fill the list.
+        conditions += [has_prefix & (CityName.weight >= PROMINENT_WEIGHT), has_prefix]
+    cities: list[City] = []
+    for condition in conditions:
+        if len(cities) < limit:
+            matches = list_cities_by_name(condition, name_limit)
+            cities += [
+                city
+                for city in matches
+                if city not in cities and is_located_in(city, qualifier_words)
+            ]
+    return cities[:limit]
 
 
 def list_cities_by_name(name_condition: ColumnElement[bool], name_limit: int) -> list[City]:
