@@ -68,7 +68,7 @@ class LiveServer:
     def handle_connect(self, auth: object = None) -> bool:
         self.listener.start()
         token = auth.get("token") if isinstance(auth, dict) else None
-        if isinstance(token, str):
+        if isinstance(token, str) and token.isascii():
             try:
                 private_rooms = list_private_rooms(token)
             except SQLAlchemyError:
