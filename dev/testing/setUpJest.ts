@@ -1,4 +1,5 @@
-import {configure} from '@testing-library/react-native';
+import {notifyManager} from '@tanstack/react-query';
+import {act, configure} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -15,3 +16,6 @@ Dimensions.set({window: PHONE_SIZE, screen: PHONE_SIZE});
 
 // The first render of a screen loads its modules, which exceeds the default of 1 s on a busy machine.
 configure({asyncUtilTimeout: 10_000});
+
+// TanStack Query notifies components from a timer, outside any `act` of the test.
+notifyManager.setNotifyFunction(notify => act(notify));

@@ -36,8 +36,17 @@ function getCoordinates(result: LocationResult): Coordinates | null {
 function createPositionQuery(location: LocationService) {
   return queryOptions({
     queryKey: ['devicePosition'],
-    queryFn: async () =>
-      (await location.hasPermission()) ? getCoordinates(await location.requestPosition()) : null,
+    queryFn: async () => {
+      if (!(await location.hasPermission())) {
+        return null;
+      }
+      const result = await location.requestPosition();
+      // A failed query keeps its data, so a lost GPS signal does not discard the last position.
+      if (result.status === 'unavailable') {
+        throw new Error('requestPosition timed out.');
+      }
+      return getCoordinates(result);
+    },
     staleTime: query => (query.state.data ? POSITION_STALE_TIME_MS : 0),
   });
 }

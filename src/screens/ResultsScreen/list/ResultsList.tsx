@@ -44,6 +44,8 @@ export function ResultsList({
         ref={listRef}
         query={query}
         renderItem={renderItem}
+        // Until there is an origin, pulling to refresh would have nothing to search around.
+        scrollEnabled={search.center !== null}
         errorAction={<RecentSearchesButton />}
         errorTitle={SEARCH_FAILED_MESSAGE}
         ListHeaderComponent={
