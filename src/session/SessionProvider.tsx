@@ -6,7 +6,7 @@ import {useApiClient} from '@/api/apiClient';
 import {createProfileQuery, createSavedItemsQuery} from '@/api/memberQueries';
 
 import type {Session} from './createSession';
-import {hasTokenAtom} from './sessionAtoms';
+import {hasProfileErrorAtom, hasTokenAtom} from './sessionAtoms';
 
 const SessionContext = createContext<Session | null>(null);
 
@@ -27,7 +27,8 @@ export function SessionProvider({session, children}: {session: Session; children
   useEffect(() => {
     void session.restore();
   }, [session]);
-  useQuery({...createProfileQuery(client, store), enabled, notifyOnChangeProps: []});
+  const {isError} = useQuery({...createProfileQuery(client, store), enabled});
+  useEffect(() => store.set(hasProfileErrorAtom, isError), [isError, store]);
   useQuery({...createSavedItemsQuery(client, store), enabled, notifyOnChangeProps: []});
 
   return <SessionContext value={session}>{children}</SessionContext>;

@@ -14,5 +14,8 @@ export const profileAtom = createPersistedAtom<Profile | null>({
 /** Whether the keychain holds a token; null until it has been read. */
 export const hasTokenAtom = atom<boolean | null>(null);
 
+/** The last download of the profile failed. */
+export const hasProfileErrorAtom = atom(false);
+
 /** What the visitor was about to do when sign-in opened. */
 export const actionAfterSignInAtom = atom<{run: () => void} | null>(null);

@@ -2,13 +2,13 @@ import {useAtomValue} from 'jotai';
 
 import type {Profile} from '@/api/generated';
 
-import {hasTokenAtom, profileAtom} from './sessionAtoms';
+import {hasProfileErrorAtom, hasTokenAtom, profileAtom} from './sessionAtoms';
 
 interface SessionState {
   isMember: boolean;
   isModerator: boolean;
   userId: string | null;
-  /** The keychain is being read, or holds a token whose profile has not arrived. */
+  /** The keychain is being read, or holds a token whose profile is being downloaded. */
   isRestoring: boolean;
 }
 
@@ -20,10 +20,11 @@ export function useProfile(): Profile | null {
 export function useSession(): SessionState {
   const profile = useProfile();
   const hasToken = useAtomValue(hasTokenAtom);
+  const hasProfileError = useAtomValue(hasProfileErrorAtom);
   return {
     isMember: profile !== null,
     isModerator: profile?.role === 'moderator',
     userId: profile?.userId ?? null,
-    isRestoring: profile === null && hasToken !== false,
+    isRestoring: profile === null && hasToken !== false && !hasProfileError,
   };
 }
