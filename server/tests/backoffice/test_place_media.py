@@ -49,6 +49,15 @@ def test_text_file_named_jpg_is_refused_and_the_description_is_kept(browser):
     assert page.get_form("Add photo").values["description"] == "A level door."
 
 
+def test_oversized_photo_is_refused_with_its_limit(browser):
+    values = {"file": (BytesIO(bytes(26 * 1024**2)), "door.jpg"), "description": "A level door."}
+
+    page = open_photos(browser, create_place()).submit("Add photo", values)
+
+    assert page.status == 413
+    assert "The limit is 25 MB." in page.text
+
+
 def test_cover_photo_is_served_first(browser, client):
     place = create_place()
     create_place_photo(place, "Door", position=0)

@@ -19,6 +19,8 @@ URL_PREFIX = "/backoffice"
 SESSION_LIFETIME = timedelta(hours=12)
 PUBLIC_ENDPOINTS = {"backoffice.sign_in.enter_email", "backoffice.sign_in.enter_code"}
 MAX_FORM_BYTES = 1024**2
+# For the other fields. Under 1 MB, so that the rounded limit in a 413 page is the file's own.
+UPLOAD_OVERHEAD_BYTES = 512 * 1024
 
 View = TypeVar("View", bound=Callable[..., object])
 
@@ -47,7 +49,7 @@ def allow_upload(max_file_bytes: int) -> Callable[[View], View]:
     """Raise a view's body limit. It must be known before the CSRF check parses the body."""
 
     def mark_view(view: View) -> View:
-        view.__dict__["max_file_bytes"] = max_file_bytes
+        view.__dict__["max_body_bytes"] = max_file_bytes + UPLOAD_OVERHEAD_BYTES
         return view
 
     return mark_view
@@ -63,7 +65,7 @@ def guard_request() -> Response | None:
         check_role(user)
         g.moderator = user
         view = current_app.view_functions[str(request.endpoint)]
-        request.max_content_length = MAX_FORM_BYTES + getattr(view, "max_file_bytes", 0)
+        request.max_content_length = getattr(view, "max_body_bytes", MAX_FORM_BYTES)
     try:
         csrf.protect()
     except CSRFError:
