@@ -1,6 +1,7 @@
 """Schemathesis sends valid and invalid requests to every operation of openapi.json."""
 
 import os
+from base64 import urlsafe_b64encode
 from pathlib import Path
 
 import pytest
@@ -22,6 +23,7 @@ from tests.smtp import receive_mail
 from tests.tours.factories import create_tour
 from waywell.database import db
 
+# Set the variable for a longer search.
 EXAMPLE_COUNT = int(os.environ.get("CONTRACT_EXAMPLE_COUNT", "15"))
 CHECKS = [not_a_server_error, content_type_conformance, response_schema_conformance]
 
@@ -84,3 +86,44 @@ def test_operation_answers_within_its_schema_and_without_a_server_error(
         case.validate_response(response, checks=CHECKS)
 
     check_case()
+
+
+UNUSABLE_NUMBERS = ["NaN", "-inf", "1e999", "9" * 40]
+UNUSABLE_VALUES = {
+    "lat": UNUSABLE_NUMBERS,
+    "lon": UNUSABLE_NUMBERS,
+    "radius": UNUSABLE_NUMBERS,
+    "limit": UNUSABLE_NUMBERS,
+    "targetId": UNUSABLE_NUMBERS,
+    "cursor": [
+        "!",
+        "é",
+        *(urlsafe_b64encode(key).decode() for key in (b"{}", b"[1e999]", b"[" + b"9" * 40 + b"]")),
+    ],
+}
+
+
+@pytest.mark.parametrize(
+    "operation",
+    [operation for operation in operations if operation.method == "get" and list(operation.query)],
+    ids=lambda operation: operation.label,
+)
+def test_nul_characters_unusable_numbers_and_forged_cursors_get_422(
+    client, operation, moderator, existing_values
+):
+    headers = create_auth_headers(moderator)
+    valid_query = existing_values | {"q": "cafe"}
+
+    def get_status(**overrides):
+        return client.get(
+            operation.path, query_string=valid_query | overrides, headers=headers
+        ).status_code
+
+    accepted_values = [
+        (parameter.name, value)
+        for parameter in operation.query
+        for value in ["a\x00", *UNUSABLE_VALUES.get(parameter.name, [])]
+        if get_status(**{parameter.name: value}) != 422
+    ]
+
+    assert (get_status(), accepted_values) == (200, [])

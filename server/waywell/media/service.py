@@ -64,18 +64,16 @@ def store_media(kind: MediaKind, owner_id: int | None, write_files: FileWriter) 
     return media
 
 
-def claim_upload(
-    media_id: int, owner_id: int, *, field_name: str, kind: MediaKind = MediaKind.PHOTO
-) -> Media:
-    """Return the upload `media_id` of `owner_id`, locked against clean-up, or raise a 422."""
+def claim_upload(media_id: int, owner_id: int, *, field_name: str) -> Media:
+    """Return the photo `media_id` of `owner_id`, locked against clean-up, or raise a 422."""
     media = db.session.scalar(
         select(Media)
-        .where(Media.id == media_id, Media.owner_id == owner_id, Media.kind == kind)
+        .where(Media.id == media_id, Media.owner_id == owner_id, Media.kind == MediaKind.PHOTO)
         .with_for_update(read=True, key_share=True)
     )
     if media is None:
         raise InvalidInputError.for_field(
-            field_name, f"That {kind} is no longer available. Add it again."
+            field_name, "That photo is no longer available. Add it again."
         )
     return media
 
