@@ -72,6 +72,15 @@ def test_exact_search_ignores_prefixes(search_cities):
     assert search_cities("bathur", exact="true") == []
 
 
+def test_exact_search_ignores_villages(search_cities):
+    assert search_cities("Paris, Idaho") == [("Paris", "Idaho", "United States")]
+    assert search_cities("Paris, Idaho", exact="true") == []
+
+
+def test_airport_code_is_not_a_name(search_cities):
+    assert search_cities("SAO", exact="true") == []
+
+
 @pytest.mark.parametrize("q", ["", "%", " , "])
 def test_query_without_a_word_finds_nothing(search_cities, q):
     assert search_cities(q) == []

@@ -13,7 +13,7 @@ SearchText = Annotated[
 
 class CityQuery(Schema):
     q: SearchText = Field(description="The start of a name, optionally with “, country or state”.")
-    exact: bool = Field(default=False, description="Match whole names only.")
+    exact: bool = Field(default=False, description="Match whole names only, and no villages.")
     limit: int = Field(default=10, ge=1, le=100)
 
 

@@ -10,6 +10,8 @@ from waywell.text import normalize_text
 # One prefix can match many alternate names of a single city.
 NAMES_PER_CITY = 10
 MAX_QUALIFIED_CANDIDATES = 1000
+# Nearly any word, such as "cafe" or "park", is the name of a village somewhere.
+MIN_EXACT_WEIGHT = 5000
 
 
 def get_city(city_id: int) -> City:
@@ -22,18 +24,21 @@ def get_city(city_id: int) -> City:
 def search_cities(q: str, limit: int = 10, *, exact: bool = False) -> list[City]:
     """List whole-name matches, then prefix matches, each by descending weight.
 
-    Text after a comma narrows by country or region, as in "Paris, Texas".
+    Text after a comma narrows by country or region, as in "Paris, Texas". With `exact`,
+    list only whole-name matches of towns that people are likely to mean.
     """
     name, _, qualifier = q.partition(",")
     name, qualifier_words = normalize_text(name), normalize_text(qualifier).split()
     if not name:
         return []
     name_limit = MAX_QUALIFIED_CANDIDATES if qualifier_words else limit * NAMES_PER_CITY
-    conditions = [CityName.name == name]
-    if not exact:
+    is_whole_name = CityName.name == name
+    if exact:
+        conditions = [is_whole_name & (CityName.weight >= MIN_EXACT_WEIGHT)]
+    else:
         has_prefix = CityName.name.like(f"{name}%")
         # A short prefix matches thousands of names, but the prominent ones usually fill the list.
-        conditions += [has_prefix & (CityName.weight >= PROMINENT_WEIGHT), has_prefix]
+        conditions = [is_whole_name, has_prefix & (CityName.weight >= PROMINENT_WEIGHT), has_prefix]
     cities: list[City] = []
     for condition in conditions:
         if len(cities) < limit:
