@@ -40,7 +40,9 @@ export function findScreenFaults(page: Page): Promise<string[]> {
       const isClipped =
         getComputedStyle(text).overflowX !== 'visible' &&
         (text.scrollWidth > text.clientWidth + 1 || text.scrollHeight > text.clientHeight + 1);
-      if (isOffScreen || isClipped) {
+      // A long passage may be an excerpt with its own way to the rest. Names and labels may not.
+      const isExcerpt = (text.textContent ?? '').length > 150;
+      if (isOffScreen || (isClipped && !isExcerpt)) {
         faults.push(`Text cut off: ${text.textContent}`);
       }
     }

@@ -10,7 +10,9 @@ interface ActionBarProps {
 
 export function ActionBar({bottomInset, children}: ActionBarProps) {
   return (
-    <View className="bg-raised" style={{paddingBottom: bottomInset, boxShadow: shadows.bar}}>
+    <View
+      className="border-t border-divider bg-raised"
+      style={{paddingBottom: bottomInset, boxShadow: shadows.bar}}>
       <View className="w-full max-w-reading gap-2 self-center px-5 py-3">{children}</View>
     </View>
   );

@@ -1,4 +1,5 @@
 import clsx from 'clsx';
+import {useState} from 'react';
 import {TextInput, type TextInputProps, View} from 'react-native';
 
 import {useColors} from '@/theme/useColors';
@@ -8,7 +9,7 @@ import {IconButton} from './IconButton';
 
 const MAX_QUERY_LENGTH = 200;
 
-interface SearchFieldProps extends TextInputProps {
+interface SearchFieldProps extends Omit<TextInputProps, 'onBlur' | 'onFocus'> {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -16,8 +17,14 @@ interface SearchFieldProps extends TextInputProps {
 
 export function SearchField({label, className, ...inputProps}: SearchFieldProps) {
   const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
   return (
-    <View className={clsx('flex-row items-center rounded-lg bg-muted pl-3', className)}>
+    <View
+      className={clsx(
+        'flex-row items-center rounded-lg border bg-muted pl-3',
+        isFocused ? 'border-link' : 'border-muted',
+        className,
+      )}>
       <Icon name="magnify" size={22} color="secondary" />
       <TextInput
         role="searchbox"
@@ -25,6 +32,8 @@ export function SearchField({label, className, ...inputProps}: SearchFieldProps)
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         maxLength={MAX_QUERY_LENGTH}
         placeholderTextColor={colors.secondary}
         className="min-h-12 min-w-0 flex-1 px-2 py-2 font-regular text-input text-heading"

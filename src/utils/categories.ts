@@ -26,7 +26,7 @@ const SUBCATEGORY_ILLUSTRATIONS: [RegExp, IllustrationName][] = [
   [/restaurant|fast food|food court/i, 'plate'],
   [/bakery|pastry/i, 'croissant'],
   [/^(bar|pub|beer garden)$/i, 'beer'],
-  [/museum|gallery|town hall/i, 'museum'],
+  [/museum|gallery|town hall|place of worship|community centre/i, 'museum'],
   [/cinema/i, 'clapperBoard'],
   [/library|book ?shop/i, 'books'],
   [/^(park|garden|playground)$/i, 'tree'],

@@ -23,8 +23,14 @@ export function formatResultCount({query}: PlaceSearchState): string | null {
   return `${query.hasNextPage ? 'More than ' : ''}${formatCount(placeCount, 'place')}`;
 }
 
+/** Also names the filters that hide places, since their controls may be out of sight. */
 export function formatResultsOrder({filters}: PlaceSearchState): string {
-  return `certified first, then ${filters.criteriaIds.length > 0 ? 'best match' : 'nearest'}`;
+  const hasNeeds = filters.criteriaIds.length > 0;
+  const ranking = hasNeeds && !filters.matchAll ? 'best match' : 'nearest';
+  const order = filters.certifiedOnly
+    ? `certified only, ${ranking} first`
+    : `certified first, then ${ranking}`;
+  return hasNeeds && filters.matchAll ? `all needs met · ${order}` : order;
 }
 
 export function formatAnnouncement(search: PlaceSearchState): string | null {

@@ -36,7 +36,7 @@ export function MapStatus({search, onSearchArea}: MapStatusProps) {
       )}
       {onSearchArea && !isSearching && (
         <View
-          className="mt-3 self-center rounded-full bg-raised px-2"
+          className="mt-3 self-center rounded-full border border-divider bg-raised px-2"
           style={{boxShadow: shadows.floating}}>
           <Button
             label="Search this area"

@@ -74,7 +74,9 @@ export function PreviewCarousel({
       }}
       renderItem={({item}) => (
         <View className="justify-end py-3" style={{width: stride, paddingRight: CARD_GAP}}>
-          <View className="rounded-xl bg-raised" style={{boxShadow: shadows.floating}}>
+          <View
+            className="rounded-xl border border-divider bg-raised"
+            style={{boxShadow: shadows.floating}}>
             <ScrollView bounces={false} nestedScrollEnabled style={{maxHeight: mapSize.height / 2}}>
               <PlaceCard place={item} onPress={() => onOpenPlace(item)} />
             </ScrollView>

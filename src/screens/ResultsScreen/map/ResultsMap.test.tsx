@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor, within} from '@testing-library/react-native';
+import {fireEvent, screen, userEvent, waitFor, within} from '@testing-library/react-native';
 
 import {createPlaceSummary} from '../../../../dev/fakes/api/placeFixtures';
 import {createPlaceSearchHandler} from '../../../../dev/fakes/api/searchHandlers';
@@ -31,7 +31,7 @@ test('every result has a pin with its name as the title', async () => {
 test('a pin opens a preview card that reads like the card in the list', async () => {
   await openMap();
 
-  await pressButton('Marlow Bakery');
+  await userEvent.press(getMap().getByRole('button', {name: 'Marlow Bakery'}));
 
   expect(getMap().getByRole('button', {selected: true})).toHaveAccessibleName('Marlow Bakery');
   expect(

@@ -68,7 +68,7 @@ export function ResultsMap({
       <IconButton
         icon="crosshairs-gps"
         label="Search near me"
-        className="absolute right-4 bg-raised"
+        className="absolute right-4 border border-divider bg-raised"
         style={{bottom: coveredHeight + 28, boxShadow: shadows.floating}}
         onPress={() => {
           camera.showResults();
