@@ -15,14 +15,15 @@ from waywell.corrections.schemas import (
 from waywell.corrections.service import publish_correction_change
 from waywell.database import db
 from waywell.errors import ConflictError, InvalidInputError
-from waywell.geography import build_circle_condition
 from waywell.id_pagination import fetch_page_by_id
 from waywell.imports.pipeline.sql import SAME_PLACE_METERS
 from waywell.moderation.decisions import record_decision
 from waywell.pagination import PageQuery
 from waywell.places import editing
 from waywell.places.criteria import CriterionValue
-from waywell.places.models import FactSource, Place, PlaceStatus
+from waywell.places.models import FactSource, Place
+from waywell.places.ranking import rank_places
+from waywell.places.schemas import PlaceQuery
 from waywell.text import normalize_text
 
 
@@ -132,15 +133,13 @@ def create_suggested_place(
 
 
 def is_already_listed(details: editing.PlaceDetails) -> bool:
-    nearby_names = db.session.scalars(
-        select(Place.name).where(
-            Place.status == PlaceStatus.LISTED,
-            # The search index needs its leading column to be constrained.
-            Place.certified.in_([True, False]),
-            Place.category == details.category,
-            build_circle_condition(
-                Place.lat, Place.lon, details.lat, details.lon, SAME_PLACE_METERS
-            ),
-        )
+    """Whether a listed place matches `details` by the rule that imports use."""
+    normalized_name = normalize_text(details.name)
+    query = PlaceQuery(
+        lat=details.lat, lon=details.lon, radius=SAME_PLACE_METERS / 1000, category=details.category
     )
-    return normalize_text(details.name) in map(normalize_text, nearby_names)
+    ranks = rank_places(query, normalized_name.split(), after=None, limit=query.limit)
+    names = db.session.scalars(
+        select(Place.name).where(Place.id.in_([rank.place_id for rank in ranks]))
+    )
+    return normalized_name in map(normalize_text, names)

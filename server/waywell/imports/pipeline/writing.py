@@ -1,9 +1,10 @@
 """Writes the planned changes to places, their criteria, derived columns and history."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from functools import cache
+from typing import Any
 
-from sqlalchemy import text
+from sqlalchemy import Row, text
 
 from waywell.bulk_copy import copy_rows
 from waywell.cities.near_city import load_near_city_index
@@ -13,7 +14,8 @@ from waywell.places.derived import build_search_text, find_time_zone, refresh_se
 
 BATCH_SIZE = 20_000
 PLANNED_COLUMNS = (*DETAIL_COLUMNS, "status")
-WRITTEN_COLUMNS = (*PLANNED_COLUMNS, "yes_mask", "no_mask", "near_city", "time_zone", "search_text")
+COMPUTED_COLUMNS = (*PLANNED_COLUMNS, "yes_mask", "no_mask")
+WRITTEN_COLUMNS = (*COMPUTED_COLUMNS, "near_city", "time_zone", "search_text")
 
 # The masks are computed before the insert: a later update would rewrite every row and index.
 MASK = """
@@ -43,10 +45,13 @@ CHANGED_PLACES = f"""
            IS DISTINCT FROM ({join_columns("place.{0}", PLANNED_COLUMNS)})
     )
 """
-CREATE_DERIVED_PLACE = """
-    CREATE TEMPORARY TABLE derived_place (
-        place_id bigint, near_city text, time_zone text, search_text text
-    )
+SELECT_CHANGED_PLACES = f"""
+    SELECT place_id, {join_columns(columns=COMPUTED_COLUMNS)}
+    FROM changed_place WHERE {{0}} ORDER BY place_id
+"""
+CREATE_UPDATED_PLACE = f"""
+    CREATE TEMPORARY TABLE updated_place AS
+    SELECT id, {join_columns(columns=WRITTEN_COLUMNS)} FROM place LIMIT 0
 """
 DETAIL_COMPARISON = "('{0}', CAST(place.{0} AS text), CAST(changed.{0} AS text))"
 INSERT_HISTORY = f"""
@@ -69,15 +74,8 @@ INSERT_HISTORY = f"""
     WHERE NOT is_new AND (value, note) IS DISTINCT FROM (old_value, old_note)
 """
 UPDATE_PLACES = f"""
-    UPDATE place SET {join_columns("{0} = changed.{0}", WRITTEN_COLUMNS)}, version = version + 1
-    FROM (changed_place JOIN derived_place USING (place_id)) AS changed
-    WHERE NOT is_new AND place.id = place_id
-"""
-INSERT_PLACES = f"""
-    INSERT INTO place (id, {join_columns(columns=WRITTEN_COLUMNS)})
-    SELECT place_id, {join_columns(columns=WRITTEN_COLUMNS)}
-    FROM changed_place JOIN derived_place USING (place_id)
-    WHERE is_new
+    UPDATE place SET {join_columns("{0} = updated.{0}", WRITTEN_COLUMNS)}, version = version + 1
+    FROM updated_place AS updated WHERE place.id = updated.id
 """
 DELETE_CRITERIA = """
     DELETE FROM place_criterion AS stored USING applicable_change AS change
@@ -90,6 +88,12 @@ INSERT_CRITERIA = """
     )
     SELECT place_id, criterion_id, value, note, source, checked_at, recorded_at
     FROM applicable_change WHERE value IS NOT NULL
+    ORDER BY place_id
+"""
+# Every search would otherwise scan the entries that are still waiting to be indexed.
+FLUSH_TRIGRAM_INDEXES = """
+    SELECT gin_clean_pending_list('ix_place_search_text'),
+           gin_clean_pending_list('ix_search_word_word')
 """
 
 
@@ -97,30 +101,36 @@ def write_places(run: ImportRun) -> None:
     run.create_table("changed_place", CHANGED_PLACES)
     if not run.count_rows("changed_place"):
         return
-    run.execute(CREATE_DERIVED_PLACE)
-    for rows in generate_derived_batches():
-        copy_rows("derived_place", rows)
-    run.execute("ANALYZE derived_place")
-    for statement in (
-        INSERT_HISTORY,
-        UPDATE_PLACES,
-        INSERT_PLACES,
-        DELETE_CRITERIA,
-        INSERT_CRITERIA,
-    ):
+    run.execute(INSERT_HISTORY)
+    run.execute(CREATE_UPDATED_PLACE)
+    get_near_city_index = cache(load_near_city_index)
+    # COPY overlaps the two processes: PostgreSQL indexes one row while Python derives the next.
+    for table_name, condition in (("place", "is_new"), ("updated_place", "NOT is_new")):
+        query = text(SELECT_CHANGED_PLACES.format(condition)).execution_options(
+            yield_per=BATCH_SIZE
+        )
+        for places in db.session.execute(
+            query.execution_options(yield_per=BATCH_SIZE)
+        ).partitions():
+            positions = [(place.lat, place.lon) for place in places if not place.city]
+            near_cities = get_near_city_index().find_names(positions) if positions else []
+            copy_rows(
+                f"{table_name} (id, {join_columns(columns=WRITTEN_COLUMNS)})",
+                append_derived_columns(places, iter(near_cities)),
+            )
+    for statement in (UPDATE_PLACES, DELETE_CRITERIA, INSERT_CRITERIA):
         run.execute(statement)
     refresh_search_words()
+    run.execute(FLUSH_TRIGRAM_INDEXES)
 
 
-def generate_derived_batches() -> Iterator[list[tuple[int, str | None, str, str]]]:
-    get_near_city_index = cache(load_near_city_index)
-    query = text("SELECT place_id, lat, lon, name, subcategory, address, city FROM changed_place")
-    for places in db.session.execute(query.execution_options(yield_per=BATCH_SIZE)).partitions():
-        positions = [(lat, lon) for _, lat, lon, _, _, _, city in places if not city]
-        near_cities = iter(get_near_city_index().find_names(positions) if positions else [])
-        rows = []
-        for place_id, lat, lon, name, subcategory, address, city in places:
-            near_city = None if city else next(near_cities)
-            search_text = build_search_text(name, subcategory, address, city or near_city)
-            rows.append((place_id, near_city, find_time_zone(lat, lon), search_text))
-        yield rows
+def append_derived_columns(
+    places: Sequence[Row[Any]], near_cities: Iterator[str | None]
+) -> Iterator[tuple[object, ...]]:
+    """`near_cities` has one name for each of the `places` without a city."""
+    for place in places:
+        near_city = None if place.city else next(near_cities)
+        search_text = build_search_text(
+            place.name, place.subcategory, place.address, place.city or near_city
+        )
+        yield (*place, near_city, find_time_zone(place.lat, place.lon), search_text)
