@@ -73,7 +73,7 @@ test('the author of a rejected closure report sees the reason', async ({page, se
   await openQueue(secondPage, moderator);
   await pressInQueue(secondPage, 'Reject: Bute Bakery, Reported closed');
   await secondPage.getByRole('textbox', {name: 'Reason'}).fill('Open today');
-  await getButton(secondPage, 'Reject').click();
+  await getButton(secondPage, 'Reject with this reason').click();
 
   await expect(page.getByText('Reason: Open today')).toBeVisible();
 });
@@ -84,6 +84,7 @@ test('a place suggested from an empty search is listed where the moderator puts 
 }) => {
   const [member, moderator] = await Promise.all([createMember(), createModerator()]);
   await openApp(page, {token: member.token});
+  await getButton(page, 'Search places').click();
   await page.getByRole('searchbox').fill('Zanzibar Yarns');
   await page.keyboard.press('Enter');
   await getButton(page, 'Suggest a missing place').click();

@@ -30,7 +30,7 @@ async function startApproval(overrides?: Partial<PendingCorrection>) {
 }
 
 async function confirmApproval() {
-  await userEvent.press(screen.getByRole('button', {name: 'Approve'}));
+  await userEvent.press(screen.getByLabelText('Approve'));
 }
 
 test('an approved suggestion leaves the queue', async () => {

@@ -76,7 +76,6 @@ export function PositionSheet({
           name="position"
           label="Latitude, longitude"
           hint="In a map app, press and hold on the entrance, then copy its two numbers."
-          placeholder="51.4545, -2.5879"
           keyboardType="numbers-and-punctuation"
           autoCorrect={false}
         />

@@ -76,7 +76,7 @@ test("a refusal shows the server's message and keeps the note", async () => {
 test('sending is disabled offline', async () => {
   const {device} = renderForm();
 
-  await act(async () => device.controls.setIsOnline(false));
+  await act(async () => device.controls.setOnline(false));
 
   expect(screen.getByRole('button', {name: 'Send for review'})).toBeDisabled();
 });

@@ -63,7 +63,7 @@ export function ValueForm({title, place, criteria, initialCriterionId}: ValueFor
           error={need.fieldState.error?.message}
           onChange={need.field.onChange}
         />
-        {fact && <FactSummary label="Waywell says" value={fact.value} note={fact.note} />}
+        {fact && <FactSummary label="Shown now" value={fact.value} note={fact.note} />}
       </FormSection>
       <SectionBand />
       <FormSection title="What did you find?" hint={criterion?.description}>

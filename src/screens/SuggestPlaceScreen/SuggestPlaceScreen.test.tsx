@@ -4,6 +4,7 @@ import type {LocationResult} from '@/device';
 
 import {createCorrectionHandlers} from '../../../dev/fakes/api/correctionHandlers';
 import {createFakeDevice} from '../../../dev/fakes/createFakeDevice';
+import {pressButton} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/render';
 import {createSignedInOptions} from '../../../dev/testing/signedIn';
 
@@ -17,10 +18,6 @@ async function openForm(location: LocationResult) {
   });
   await userEvent.press(await screen.findByRole('radio', {name: 'Shops'}));
   return () => api.requests.find(({pathname}) => pathname === '/corrections/places')?.body;
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', {name}));
 }
 
 test("the device's position needs no address", async () => {

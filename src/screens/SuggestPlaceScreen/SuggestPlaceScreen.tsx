@@ -40,7 +40,7 @@ export function SuggestPlaceScreen({route}: RootScreenProps<'SuggestPlace'>) {
 
   return (
     <SuggestionForm
-      title="Suggest a missing place"
+      title="Suggest a place"
       form={form}
       onSend={values => suggestPlace({client, body: convertToSuggestion(values)})}>
       <FormSection title="What is it?">
