@@ -64,7 +64,7 @@ export const EventCard = memo(function EventCard({event, isCompact = false}: Eve
             </Text>
           </View>
           {event.thumbnailUrl && !isCompact && !isCramped && (
-            <Image source={{uri: event.thumbnailUrl}} className="size-14 rounded-lg bg-muted" />
+            <Image source={{uri: event.thumbnailUrl}} className="size-12 rounded-lg bg-muted" />
           )}
         </View>
         <IconText icon="human" color="info">

@@ -5,7 +5,6 @@ import {BottomSheet} from '@/modals/BottomSheet';
 import {buildLengthRule} from '@/utils/buildLengthRule';
 
 import {Button} from '../Button';
-import {ButtonRow} from '../ButtonRow';
 import {Chip} from '../Chip';
 import {Notice} from '../Notice';
 import {Text} from '../Text';
@@ -37,19 +36,16 @@ export function RejectionSheet({
   return (
     <BottomSheet
       isOpen={isOpen}
-      title="Why are you rejecting this?"
+      title="Reject"
       onClose={onClose}
       footer={
-        <ButtonRow>
-          <Button label="Cancel" variant="secondary" onPress={onClose} />
-          <Button
-            label="Reject"
-            accessibleLabel="Reject with this reason"
-            variant="danger"
-            isLoading={isLoading}
-            onPress={handleSubmit(({reason}) => onReject(reason.trim()))}
-          />
-        </ButtonRow>
+        <Button
+          label="Reject"
+          accessibleLabel="Reject with this reason"
+          variant="danger"
+          isLoading={isLoading}
+          onPress={handleSubmit(({reason}) => onReject(reason.trim()))}
+        />
       }>
       <View className="gap-4">
         <Text color="secondary">{subject}</Text>

@@ -55,7 +55,9 @@ export function EventFilters({
         label={`${locationName}, within 30 kilometres. Change location`}
         onPress={onChooseCity}
         className="mx-5 flex-row items-center gap-3 rounded-xl bg-muted px-3.5 py-2">
-        <Icon name={origin.city ? 'map-marker-outline' : 'crosshairs-gps'} color="link" />
+        {!isCramped && (
+          <Icon name={origin.city ? 'map-marker-outline' : 'crosshairs-gps'} color="link" />
+        )}
         <View className="flex-1">
           <Text variant="action">{locationName}</Text>
           <Text variant="small">Within 30 km</Text>

@@ -17,6 +17,7 @@ import {MODERATION_KEY} from '@/api/moderationQueries';
 
 import {FakeApiError, defineHandler} from '../../../dev/fakes/api/createFakeApi';
 import {createEventDetail} from '../../../dev/fakes/api/eventHandlers';
+import {createFakeDevice} from '../../../dev/fakes/createFakeDevice';
 import {type RenderedApp, renderComponent} from '../../../dev/testing/render';
 import {createSignedInOptions} from '../../../dev/testing/signedIn';
 import {ModerationScreen} from './ModerationScreen';
@@ -47,7 +48,7 @@ function emptyQueue() {
   return null;
 }
 
-function renderModeration() {
+function renderModeration(device = createFakeDevice()) {
   pendingEvents = [EVENT];
   const handlers = [
     defineHandler<GetModerationCountsData, GetModerationCountsResponse>(
@@ -81,10 +82,10 @@ function renderModeration() {
       () => null,
     ),
   ];
-  return renderComponent(
-    <ModerationScreen />,
-    createSignedInOptions({profile: {role: 'moderator'}, handlers}),
-  );
+  return renderComponent(<ModerationScreen />, {
+    device,
+    ...createSignedInOptions({profile: {role: 'moderator'}, handlers}),
+  });
 }
 
 function listDecisions({api}: RenderedApp) {
@@ -170,6 +171,15 @@ test('a moderator who is writing a reason is told when the event leaves the queu
   expect(
     await screen.findByText('This has just been decided or removed by someone else.'),
   ).toBeOnTheScreen();
+});
+
+test('at large text sizes, the queue is chosen in a sheet', async () => {
+  renderModeration(createFakeDevice({fontScale: 3}));
+
+  await pressButton('Queue: Events (1)');
+  await userEvent.press(screen.getByRole('radio', {name: 'Reviews (1)'}));
+
+  expect(await screen.findByText('Buy cheap watches here')).toBeOnTheScreen();
 });
 
 test('a member sees no queue', async () => {

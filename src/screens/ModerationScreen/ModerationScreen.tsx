@@ -10,11 +10,11 @@ import {OfflineBanner} from '@/components/OfflineBanner';
 import {Screen} from '@/components/Screen';
 import {ScrollContent} from '@/components/ScrollContent';
 import {SignInPrompt} from '@/components/SignInPrompt';
-import {Tabs} from '@/components/Tabs';
 import {CorrectionQueue} from '@/components/corrections/CorrectionQueue';
 import {useSession} from '@/session/useSession';
 
 import {EventQueue} from './EventQueue';
+import {QueueSwitcher} from './QueueSwitcher';
 import {ReviewQueue} from './ReviewQueue';
 
 type QueueName = keyof ModerationCounts;
@@ -46,13 +46,13 @@ export function ModerationScreen() {
   }
 
   const {Queue} = QUEUES[queueName];
-  const tabs = (Object.keys(QUEUES) as QueueName[]).map(name => ({
+  const options = (Object.keys(QUEUES) as QueueName[]).map(name => ({
     value: name,
     label: counts ? `${QUEUES[name].label} (${counts[name]})` : QUEUES[name].label,
   }));
   return (
     <Screen title="Moderation">
-      <Tabs tabs={tabs} value={queueName} onChange={setQueueName} />
+      <QueueSwitcher options={options} value={queueName} onChange={setQueueName} />
       <OfflineBanner className="mx-5 mt-3" />
       <Queue />
     </Screen>

@@ -8,14 +8,19 @@ import {hasEventEnded} from '@/components/events/eventText';
 import {useOpenProposalForm} from '@/components/events/useOpenProposalForm';
 import {DecisionStatusBadge} from '@/components/moderation/DecisionStatusBadge';
 
+function getAction(event: EventDetail) {
+  if (event.status === 'pending') {
+    return {label: 'Edit', icon: 'pencil-outline', params: {editEventId: event.id}} as const;
+  }
+  if (event.status === 'rejected' || (event.isYearly && hasEventEnded(event))) {
+    return {label: 'Propose again', icon: 'autorenew', params: {repeatEventId: event.id}} as const;
+  }
+  return null;
+}
+
 export function MyEventRow({event}: {event: EventDetail}) {
   const openProposalForm = useOpenProposalForm();
-  const canRepeat = event.status === 'rejected' || (event.isYearly && hasEventEnded(event));
-  const action =
-    event.status === 'pending'
-      ? ({label: 'Edit', icon: 'pencil-outline', params: {editEventId: event.id}} as const)
-      : canRepeat &&
-        ({label: 'Propose again', icon: 'autorenew', params: {repeatEventId: event.id}} as const);
+  const action = getAction(event);
 
   return (
     <View className="pb-4 pt-1.5">

@@ -29,7 +29,7 @@ export function EventForm({title, initialValues, editEventId}: EventFormProps) {
   if (isSent) {
     return (
       <SentForReview
-        message="Thank you. We will email you when a moderator has decided. Until then, you can still edit your event."
+        message="We will email you when a moderator has decided. You can edit it until then."
         action={{
           label: 'My proposed events',
           onPress: () => navigation.dispatch(StackActions.popTo('MyEvents')),

@@ -56,7 +56,7 @@ export function PhotoSection() {
                 action={{label: 'Try again', onPress: retryUpload}}
               />
             )}
-            <FieldError message={fieldState.error?.message} />
+            {!errorMessage && <FieldError message={fieldState.error?.message} />}
             <Button
               label="Remove photo"
               icon="trash-can-outline"

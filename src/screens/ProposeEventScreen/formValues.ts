@@ -1,5 +1,5 @@
 import type {Category, CitySummary, EventContent, EventDetail} from '@/api/generated';
-import {formatClockTime} from '@/components/events/eventText';
+import {formatClockTime, hasEventEnded} from '@/components/events/eventText';
 import {DATE_FORMAT, parseWallTime} from '@/utils/wallTime';
 
 import {type DateTimeValue, convertToWallTime} from './schedule';
@@ -79,8 +79,11 @@ export function createEditValues(event: EventDetail): EventFormValues {
   };
 }
 
-/** Dates are never guessed, and a member can attach only a photo that they uploaded. */
+/** A past event loses its dates, which are never guessed, and its photo, which may be another's. */
 export function createRepeatValues(event: EventDetail): EventFormValues {
+  if (!hasEventEnded(event)) {
+    return createEditValues(event);
+  }
   const {start, end, photo, photoDescription} = createEmptyValues(null);
   return {...createEditValues(event), start, end, photo, photoDescription};
 }

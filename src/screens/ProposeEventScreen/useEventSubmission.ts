@@ -32,7 +32,9 @@ export function useEventSubmission(form: UseFormReturn<EventFormValues>, editEve
 
   // The first invalid field can be off screen.
   function reportInvalidFields(fields: {label: string}[]) {
-    showToast(`Not sent. Check: ${fields.map(({label}) => label).join(', ')}.`);
+    const [firstLabel, ...otherLabels] = fields.map(({label}) => label);
+    const suffix = otherLabels.length > 0 ? ` and ${otherLabels.length} more` : '';
+    showToast(`Not sent. Check “${firstLabel}”${suffix}.`);
   }
 
   const mutation = useMutation({
