@@ -32,7 +32,7 @@ export function createAppServices(device: DeviceServices): AppServices {
     queryClient: createQueryClient(),
     atomStore: createAtomStore(device.storage),
   };
-  connectOfflineCache(services.queryClient, device.storage);
+  connectOfflineCache(services.queryClient, device.storage, services.atomStore);
   return {...services, session: createSession(services)};
 }
 

@@ -1,10 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {FAKE_CODE} from '../fakes/api/memberHandlers';
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', {name}));
-}
+import {pressButton} from './interactions';
 
 export async function requestSignInCode(): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText('E-mail address'), 'ada@example.org');

@@ -1,4 +1,4 @@
-import {queryOptions} from '@tanstack/react-query';
+import {queryOptions, replaceEqualDeep} from '@tanstack/react-query';
 
 import type {AtomStore} from '@/atoms/createPersistedAtom';
 import {savedItemsAtom} from '@/offline/savedItemsAtom';
@@ -37,8 +37,10 @@ export function createSavedItemsQuery(client: ApiClient, store: AtomStore) {
       void queryClient.prefetchQuery(createCriteriaQuery(client));
       const query = {limit: MAXIMUM_SAVED_ITEM_COUNT};
       const {data} = await listSavedItems({client, query, signal});
-      store.set(savedItemsAtom, {items: data.items, fetchedAt: Date.now()});
-      return data.items;
+      // Unchanged items keep their identity, so their rows do not render again.
+      const items = replaceEqualDeep(store.get(savedItemsAtom).items, data.items);
+      store.set(savedItemsAtom, {items, fetchedAt: Date.now()});
+      return items;
     },
     refetchOnReconnect: 'always',
   });

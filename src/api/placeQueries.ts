@@ -10,6 +10,7 @@ export const placeKeys = {
   all: ['places'] as const,
   searches: ['places', 'search'] as const,
   search: (search: PlaceSearch) => ['places', 'search', search] as const,
+  details: ['places', 'detail'] as const,
   detail: (placeId: string) => ['places', 'detail', placeId] as const,
 };
 

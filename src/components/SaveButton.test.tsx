@@ -8,8 +8,9 @@ import {FakeApiError, defineHandler} from '../../dev/fakes/api/createFakeApi';
 import {createMemberHandlers} from '../../dev/fakes/api/memberHandlers';
 import {FAKE_PLACES} from '../../dev/fakes/api/placeFixtures';
 import {createSavedPlace} from '../../dev/fakes/api/savedFixtures';
+import {pressButton} from '../../dev/testing/interactions';
 import {renderApp, renderComponent} from '../../dev/testing/render';
-import {pressButton, submitSignIn} from '../../dev/testing/signInSteps';
+import {submitSignIn} from '../../dev/testing/signInSteps';
 import {createSignedInOptions} from '../../dev/testing/signedIn';
 import {ResultCard} from '../screens/ResultsScreen/list/ResultCard';
 

@@ -1,12 +1,20 @@
-import {type InfiniteData, type Query, type QueryClient, matchQuery} from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  type Query,
+  type QueryClient,
+  matchQuery,
+  replaceEqualDeep,
+} from '@tanstack/react-query';
 
 import {CRITERIA_KEY} from '@/api/criteriaQueries';
-import type {PlacePage} from '@/api/generated';
+import type {PlaceDetail, PlacePage} from '@/api/generated';
 import {type PlaceSearch, placeKeys} from '@/api/placeQueries';
+import type {AtomStore} from '@/atoms/createPersistedAtom';
 import type {KeyValueStorage} from '@/device';
 import {readStoredJson} from '@/utils/readStoredJson';
 
 import {findResultSet, storeResultSet} from './resultSets';
+import {savedItemsAtom} from './savedItemsAtom';
 import {isCriteria} from './storedShapes';
 
 const CRITERIA_STORAGE_KEY = 'criteria.v1';
@@ -30,8 +38,24 @@ function restoreResults(storage: KeyValueStorage, query: Query): void {
   }
 }
 
+/** The offline copy of a place must not be older than the page that the member last read. */
+function updateSavedPlace(store: AtomStore, place: PlaceDetail): void {
+  const saved = store.get(savedItemsAtom);
+  const items = replaceEqualDeep(
+    saved.items,
+    saved.items.map(item => (item.place?.id === place.id ? {...item, place} : item)),
+  );
+  if (items !== saved.items) {
+    store.set(savedItemsAtom, {...saved, items});
+  }
+}
+
 /** Stores search results and the criteria as they arrive, and serves them when a call fails. */
-export function connectOfflineCache(queryClient: QueryClient, storage: KeyValueStorage): void {
+export function connectOfflineCache(
+  queryClient: QueryClient,
+  storage: KeyValueStorage,
+  store: AtomStore,
+): void {
   queryClient.setQueryDefaults(CRITERIA_KEY, {
     initialData: () => readStoredJson(storage, CRITERIA_STORAGE_KEY, isCriteria),
     initialDataUpdatedAt: 0,
@@ -44,6 +68,9 @@ export function connectOfflineCache(queryClient: QueryClient, storage: KeyValueS
     const {query, action} = event;
     if (matchQuery({queryKey: CRITERIA_KEY}, query) && action.type === 'success') {
       storage.setString(CRITERIA_STORAGE_KEY, JSON.stringify(query.state.data));
+    }
+    if (matchQuery({queryKey: placeKeys.details}, query) && action.type === 'success') {
+      updateSavedPlace(store, query.state.data as PlaceDetail);
     }
     if (matchQuery({queryKey: placeKeys.searches}, query)) {
       if (action.type === 'success') {

@@ -6,8 +6,8 @@ import type {SearchPlacesData} from '@/api/generated';
 import {DEFAULT_FILTERS, filtersAtom} from '@/atoms/filtersAtom';
 
 import {defineHandler} from '../../dev/fakes/api/createFakeApi';
+import {pressButton} from '../../dev/testing/interactions';
 import {renderApp} from '../../dev/testing/render';
-import {pressButton} from '../../dev/testing/signInSteps';
 import {createSignedInOptions} from '../../dev/testing/signedIn';
 import {listResultSets} from './resultSets';
 

@@ -3,8 +3,8 @@ import {screen, waitFor} from '@testing-library/react-native';
 import type {MyReview} from '@/api/generated';
 
 import {createReview, createReviewHandlers} from '../../../dev/fakes/api/reviewHandlers';
+import {pressButton} from '../../../dev/testing/interactions';
 import {renderComponent} from '../../../dev/testing/render';
-import {pressButton} from '../../../dev/testing/signInSteps';
 import {createSignedInOptions} from '../../../dev/testing/signedIn';
 import {ReviewsSection} from './ReviewsSection';
 

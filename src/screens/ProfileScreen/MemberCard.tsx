@@ -3,31 +3,35 @@ import {View} from 'react-native';
 
 import type {Profile} from '@/api/generated';
 import {Badge} from '@/components/Badge';
-import {Button} from '@/components/Button';
+import {Icon} from '@/components/Icon';
+import {Pressable} from '@/components/Pressable';
 import {Text} from '@/components/Text';
 import {Avatar} from '@/components/account/Avatar';
 import {useLayout} from '@/hooks/useLayout';
 
-export function MemberCard({profile}: {profile: Profile}) {
+export function MemberCard({profile: {displayName, email, role}}: {profile: Profile}) {
   const navigation = useNavigation();
   const {isCramped} = useLayout();
-  const {displayName, email, role} = profile;
+  const name = displayName ?? 'Add your name';
+  const isModerator = role === 'moderator';
 
   return (
-    <View className={`gap-4 px-5 py-3 ${isCramped ? '' : 'flex-row items-center'}`}>
+    <Pressable
+      role="button"
+      label={[name, email, isModerator && 'Moderator', 'Edit name'].filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('EditName')}
+      className="flex-row items-center gap-4 px-5 py-3">
       {!isCramped && <Avatar name={displayName} isLarge />}
-      <View className={isCramped ? 'gap-0.5' : 'flex-1 gap-0.5'}>
-        <Text variant="title">{displayName ?? 'Welcome'}</Text>
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-center gap-2">
+          <Text variant="title" role="none" className="shrink">
+            {name}
+          </Text>
+          <Icon name="pencil-outline" size={20} color="link" />
+        </View>
         <Text variant="small">{email}</Text>
-        {role === 'moderator' && <Badge label="Moderator" tone="info" icon="shield-check" />}
+        {isModerator && <Badge label="Moderator" tone="info" icon="shield-check" />}
       </View>
-      <Button
-        label={displayName ? 'Edit' : 'Add name'}
-        accessibleLabel={displayName ? 'Edit name' : 'Add name'}
-        variant="secondary"
-        size="compact"
-        onPress={() => navigation.navigate('EditName')}
-      />
-    </View>
+    </Pressable>
   );
 }

@@ -6,8 +6,8 @@ import {storeResultSet} from '@/offline/resultSets';
 
 import {FakeApiError, defineHandler} from '../../../dev/fakes/api/createFakeApi';
 import {createSavedPlace} from '../../../dev/fakes/api/savedFixtures';
+import {pressButton} from '../../../dev/testing/interactions';
 import {type RenderedApp, renderApp} from '../../../dev/testing/render';
-import {pressButton} from '../../../dev/testing/signInSteps';
 import {createSignedInOptions} from '../../../dev/testing/signedIn';
 
 const PROFILE_ROUTE = {name: 'Tabs', params: {screen: 'Profile'}} as const;

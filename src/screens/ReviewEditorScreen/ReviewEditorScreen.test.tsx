@@ -4,8 +4,9 @@ import type {CreateReviewData, MyReview} from '@/api/generated';
 
 import {FakeApiError, defineHandler} from '../../../dev/fakes/api/createFakeApi';
 import {createReview, createReviewHandlers} from '../../../dev/fakes/api/reviewHandlers';
+import {pressButton} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/render';
-import {pressButton, submitSignIn} from '../../../dev/testing/signInSteps';
+import {submitSignIn} from '../../../dev/testing/signInSteps';
 import {createSignedInOptions} from '../../../dev/testing/signedIn';
 
 const DRAFT_TEXT = 'Level way in, roomy.';

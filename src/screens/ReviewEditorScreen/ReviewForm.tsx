@@ -5,6 +5,7 @@ import {getErrorStatus} from '@/api/errors';
 import type {MyReview, ReviewContent} from '@/api/generated';
 import type {NamedTarget} from '@/api/targets';
 import {Button} from '@/components/Button';
+import {IconText} from '@/components/IconText';
 import {Notice} from '@/components/Notice';
 import {Screen} from '@/components/Screen';
 import {ScrollContent} from '@/components/ScrollContent';
@@ -15,7 +16,7 @@ import {SubmitError} from '@/components/form/SubmitError';
 import {TextField} from '@/components/form/TextField';
 import {NeedsChecklist} from '@/components/needs/NeedsChecklist';
 import {useIsOnline} from '@/hooks/useIsOnline';
-import {useToast} from '@/hooks/useToast';
+import {useLayout} from '@/hooks/useLayout';
 import {LeaveDraftGuard} from '@/modals/LeaveDraftGuard';
 import {buildLengthRule} from '@/utils/buildLengthRule';
 
@@ -32,7 +33,7 @@ interface ReviewFormProps {
 
 export function ReviewForm({target, existingReview}: ReviewFormProps) {
   const isOnline = useIsOnline();
-  const showToast = useToast();
+  const {isCramped} = useLayout();
   const save = useSaveReview(target, existingReview?.id);
   const {control, handleSubmit, formState} = useForm<Required<ReviewContent>>({
     defaultValues: {
@@ -44,20 +45,12 @@ export function ReviewForm({target, existingReview}: ReviewFormProps) {
     },
   });
   const targetName = target.targetName ?? existingReview?.targetName;
-
-  const saveReview = handleSubmit(
-    content => save.mutate(content),
-    errors => {
-      // A rating cannot take keyboard focus, so its error may be scrolled out of sight.
-      if (errors.rating || errors.accessRating) {
-        showToast('Choose both ratings, at the top of the form.');
-      }
-    },
-  );
+  const title = existingReview ? 'Edit your review' : 'Write a review';
+  const {errors, isDirty} = formState;
 
   return (
     <Screen
-      title={existingReview ? 'Edit your review' : 'Write a review'}
+      title={isCramped ? 'Review' : title}
       isModal
       footer={
         <>
@@ -70,11 +63,17 @@ export function ReviewForm({target, existingReview}: ReviewFormProps) {
           ) : (
             <SubmitError error={save.error} />
           )}
+          {/* A rating cannot take keyboard focus, so its own error may be out of sight. */}
+          {(errors.rating || errors.accessRating) && (
+            <IconText icon="arrow-up" color="negative">
+              Choose both ratings.
+            </IconText>
+          )}
           <Button
             label="Save review"
             isDisabled={!isOnline}
             isLoading={save.isPending}
-            onPress={saveReview}
+            onPress={handleSubmit(content => save.mutate(content))}
           />
         </>
       }>
@@ -120,7 +119,7 @@ export function ReviewForm({target, existingReview}: ReviewFormProps) {
           </Field>
         </View>
       </ScrollContent>
-      <LeaveDraftGuard hasDraft={formState.isDirty} isFinished={save.isSuccess} />
+      <LeaveDraftGuard hasDraft={isDirty} isFinished={save.isSuccess} />
     </Screen>
   );
 }

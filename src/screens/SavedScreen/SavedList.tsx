@@ -15,16 +15,14 @@ import {StoredList} from '@/components/StoredList';
 import {savedItemsAtom} from '@/offline/savedItemsAtom';
 
 import {SavedItemRow} from './SavedItemRow';
+import {selectSavedItems} from './selectSavedItems';
 
 export function SavedList({targetType}: {targetType: TargetType}) {
   const navigation = useNavigation();
   const {items, fetchedAt} = useAtomValue(savedItemsAtom);
   const query = useQuery(createSavedItemsQuery(useApiClient(), useStore()));
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const visibleItems = useMemo(
-    () => items.filter(item => item.targetType === targetType),
-    [items, targetType],
-  );
+  const visibleItems = useMemo(() => selectSavedItems(items, targetType), [items, targetType]);
 
   async function refreshItems() {
     setIsRefreshing(true);

@@ -1,10 +1,17 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {focusManager} from '@tanstack/react-query';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import type {SavedItemDetail} from '@/api/generated';
+import {createPlaceDetailQuery} from '@/api/placeQueries';
 
+import {createMemberHandlers} from '../../../dev/fakes/api/memberHandlers';
+import {
+  createPlaceDetail,
+  createPlaceDetailHandler,
+} from '../../../dev/fakes/api/placeDetailHandlers';
 import {createSavedPlace} from '../../../dev/fakes/api/savedFixtures';
+import {pressButton} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/render';
-import {pressButton} from '../../../dev/testing/signInSteps';
 import {createSignedInOptions} from '../../../dev/testing/signedIn';
 
 const SAVED_ROUTE = {name: 'Tabs', params: {screen: 'Saved'}} as const;
@@ -16,6 +23,8 @@ function renderSaved(savedItems: SavedItemDetail[], criteriaIds: string[] = []) 
     ...createSignedInOptions({savedItems, profile: {criteriaIds}}),
   });
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 test('a new member is invited to start searching', async () => {
   renderSaved([]);
@@ -55,4 +64,26 @@ test('acceptance check 5: after an offline restart a saved place opens, without 
   await pressButton(/^The Linden Café/);
 
   expect(await screen.findByRole('button', {name: 'Write review'})).toBeDisabled();
+});
+
+test('returning from the background refreshes the saved items', async () => {
+  const {api} = renderSaved([]);
+  await screen.findByText('No saved places yet');
+  api.addHandlers(...createMemberHandlers({savedItems: [createSavedPlace()]}));
+  const getRealTime = Date.now;
+  jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + 60_000);
+
+  act(() => [false, true].forEach(isFocused => focusManager.setFocused(isFocused)));
+
+  expect(await findCafe()).toBeOnTheScreen();
+});
+
+test('a newer detail of a saved place replaces its offline copy', async () => {
+  const {api, apiClient, queryClient} = renderSaved([createSavedPlace()]);
+  await findCafe();
+  api.addHandlers(createPlaceDetailHandler(createPlaceDetail({status: 'closed'})));
+
+  await act(() => queryClient.fetchQuery(createPlaceDetailQuery(apiClient, '1')));
+
+  expect(await findCafe()).toHaveAccessibleName(/Closed for good/);
 });

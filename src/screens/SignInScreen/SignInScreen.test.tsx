@@ -6,8 +6,9 @@ import {profileAtom} from '@/session/sessionAtoms';
 
 import {FakeApiError, defineHandler} from '../../../dev/fakes/api/createFakeApi';
 import {createMemberHandlers} from '../../../dev/fakes/api/memberHandlers';
+import {pressButton} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/render';
-import {pressButton, requestSignInCode, submitSignIn} from '../../../dev/testing/signInSteps';
+import {requestSignInCode, submitSignIn} from '../../../dev/testing/signInSteps';
 
 function renderSignIn(profile: Partial<Profile> = {}, criteriaIds: string[] = []) {
   return renderApp({

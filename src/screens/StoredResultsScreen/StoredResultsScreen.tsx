@@ -30,7 +30,7 @@ export function StoredResultsScreen({navigation, route}: RootScreenProps<'Stored
           <>
             <OfflineBanner fetchedAt={resultSet?.fetchedAt} isStale className="mx-5 mt-1" />
             <Text variant="small" className="px-5 pt-3">
-              {formatSearchFilters(search)} · distances from where you searched
+              {`${formatSearchFilters(search)}\nDistances are from where you searched.`}
             </Text>
           </>
         }
