@@ -55,7 +55,8 @@ module.exports = {
   rules: {
     'react-hooks/exhaustive-deps': 'error',
     'no-restricted-syntax': ['error', FUNCTION_STYLE],
-    'no-void': ['error', {allowAsStatement: true}],
+    // `void` marks a promise that is deliberately not awaited.
+    'no-void': 'off',
     'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
     // Measured sizes, insets and theme colours cannot be classes.
     'react-native/no-inline-styles': 'off',
@@ -67,6 +68,10 @@ module.exports = {
         '@typescript-eslint/consistent-type-imports': ['error', {disallowTypeAnnotations: false}],
         '@typescript-eslint/no-explicit-any': 'error',
         '@typescript-eslint/no-shadow': 'error',
+        '@typescript-eslint/no-unused-vars': [
+          'error',
+          {argsIgnorePattern: '^_', varsIgnorePattern: '^_'},
+        ],
       },
     },
     {

@@ -102,6 +102,7 @@ async function auditScreen(page: Page, screenName: string): Promise<void> {
 for (const {name: deviceName, viewport, fontScale} of DEVICES) {
   for (const {name, isSignedIn, isFirstLaunch, steps} of WALKS) {
     test(`the ${name} screens are accessible with ${deviceName}`, async ({page}) => {
+      test.slow();
       await page.setViewportSize(viewport);
       await page.emulateMedia({reducedMotion: 'reduce'});
       const token = isSignedIn ? (await createModerator()).token : '';

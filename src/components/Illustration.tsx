@@ -11,10 +11,12 @@ interface IllustrationProps {
   size: number;
 }
 
-export const Illustration = memo(function Illustration({name, size}: IllustrationProps) {
+function IllustrationView({name, size}: IllustrationProps) {
   return (
     <View aria-hidden>
       <SvgXml xml={`<svg viewBox="0 0 32 32">${drawings[name]}</svg>`} width={size} height={size} />
     </View>
   );
-});
+}
+
+export const Illustration = memo(IllustrationView);

@@ -9,7 +9,7 @@ interface ResultCardProps {
   onOpen: (place: PlaceSummary) => void;
 }
 
-export const ResultCard = memo(function ResultCard({place, onOpen}: ResultCardProps) {
+function ResultCardView({place, onOpen}: ResultCardProps) {
   return (
     <PlaceCard
       place={place}
@@ -17,4 +17,6 @@ export const ResultCard = memo(function ResultCard({place, onOpen}: ResultCardPr
       action={<SaveButton targetType="place" targetId={place.id} targetName={place.name} />}
     />
   );
-});
+}
+
+export const ResultCard = memo(ResultCardView);
