@@ -6,7 +6,7 @@ from functools import lru_cache
 from typing import Annotated, NamedTuple
 
 from pydantic import Field
-from sqlalchemy import TextClause, text
+from sqlalchemy import Executable, column, text
 
 from waywell.database import db
 from waywell.geography import (
@@ -138,9 +138,9 @@ def format_integer_array(first: int, last: int) -> str:
 
 
 @lru_cache(maxsize=256)
-def build_scan_statement(conditions: tuple[str, ...]) -> TextClause:
+def build_scan_statement(conditions: tuple[str, ...]) -> Executable:
     # The index is searched once for each listed value; BETWEEN would not narrow its later columns.
-    return text(f"""
+    statement = text(f"""
         SELECT certified, {SCORE} AS score, {SQUARED_CHORD} AS squared_chord, id
         FROM place
         WHERE status = 'listed' AND certified = :certified AND yes_count = ANY(:yes_counts)
@@ -149,3 +149,5 @@ def build_scan_statement(conditions: tuple[str, ...]) -> TextClause:
         ORDER BY score DESC, squared_chord, id
         LIMIT :limit
     """)
+    # With declared columns, SQLAlchemy caches the description of the result.
+    return statement.columns(*map(column, ("certified", "score", "squared_chord", "id")))
