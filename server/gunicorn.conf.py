@@ -1,5 +1,10 @@
 """Defaults of the web process. gunicorn reads this file from its working directory."""
 
+import sys
+
+from gunicorn.arbiter import Arbiter
+from gunicorn.workers.base import Worker
+
 wsgi_app = "waywell:create_app()"
 # A thread-based worker would spend one thread on each open socket and slow download.
 worker_class = "gevent"
@@ -10,3 +15,11 @@ graceful_timeout = 10
 accesslog = None
 # Nothing uses it, and two instances would share its default path.
 control_socket_disable = True
+
+
+def worker_exit(arbiter: Arbiter, _worker: Worker) -> None:
+    """Stop on invalid settings. gunicorn would otherwise restart the worker for ever."""
+    exception = sys.exception()
+    if isinstance(exception, SystemExit) and isinstance(exception.code, str):
+        arbiter.log.error(exception.code)
+        sys.exit(arbiter.WORKER_BOOT_ERROR)

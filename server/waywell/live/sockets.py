@@ -50,7 +50,8 @@ class LiveServer:
         self.listener = NotificationListener(
             app.config["SETTINGS"].database_url, self.deliver_update, self.request_resync
         )
-        self.socketio = SocketIO(
+        # The type stubs lack `transports` and `server`.
+        self.socketio = SocketIO(  # type: ignore[call-arg]
             app,
             async_mode="gevent" if monkey.is_module_patched("socket") else "threading",
             # Long polling would need sticky sessions between web processes.
@@ -103,7 +104,7 @@ class LiveServer:
 
     def disconnect_unauthorized_sockets(self, room: str) -> None:
         """Checking at delivery covers sign-out, expiry, deletion and demotion alike."""
-        server = self.socketio.server
+        server = self.socketio.server  # type: ignore[attr-defined]
         with self.app.app_context():
             for socket_id, _ in list(server.manager.get_participants("/", room)):
                 if room not in list_private_rooms(self.tokens_by_socket_id.get(socket_id, "")):

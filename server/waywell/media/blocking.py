@@ -19,7 +19,8 @@ def run_blocking(function: Callable[[], Result]) -> Result:
     if not monkey.is_module_patched("threading"):
         return function()
     with conversion_slots:
-        outcome = gevent.get_hub().threadpool.apply(partial(capture_exception, function))
+        thread_pool = gevent.get_hub().threadpool
+        outcome: Result | Exception = thread_pool.apply(partial(capture_exception, function))
     if isinstance(outcome, Exception):
         raise outcome
     return outcome

@@ -57,7 +57,7 @@ def write_rendition(source_path: Path, video_path: Path, poster_path: Path) -> t
         raise UnusableVideoError(DAMAGED_VIDEO_MESSAGE) from error
     sync_path(video_path)
     with open_video(video_path) as rendition:
-        poster = next(rendition.decode(video=0)).to_image()  # type: ignore[no-untyped-call]
+        poster = next(rendition.decode(video=0)).to_image()
         save_jpeg(poster, poster_path)
     return size
 
@@ -67,7 +67,8 @@ def transcode(source: InputContainer, output: OutputContainer) -> tuple[int, int
     source_video.cctx.thread_type = "AUTO"
     check_projection(source_video)
     pixels_per_degree = min(MAX_PIXELS_PER_DEGREE, math.ceil(source_video.cctx.width / 360))
-    frame_rate = min(MAX_FRAME_RATE, source_video.average_rate or MAX_FRAME_RATE)
+    source_rate = source_video.average_rate or MAX_FRAME_RATE
+    frame_rate = min(MAX_FRAME_RATE, Fraction(source_rate.numerator, source_rate.denominator))
 
     video = output.add_stream("libx264", rate=frame_rate, options=ENCODER_OPTIONS)
     video.cctx.width = (360 + OVERLAP_DEGREES) * pixels_per_degree
@@ -86,7 +87,7 @@ def transcode(source: InputContainer, output: OutputContainer) -> tuple[int, int
                 graph = graph or build_filter_graph(frame, pixels_per_degree, frame_rate)
                 graph.push(frame)
                 encode_filtered_frames(graph, video, output)
-                end_seconds = frame.time + float(frame.duration * (frame.time_base or 0))
+                end_seconds = float(((frame.pts or 0) + frame.duration) * (frame.time_base or 0))
     if graph is None:
         raise UnusableVideoError(UNREADABLE_VIDEO_MESSAGE)
     check_complete(source_video, end_seconds)
@@ -150,7 +151,7 @@ def build_filter_graph(frame: av.VideoFrame, pixels_per_degree: int, frame_rate:
 def encode_filtered_frames(graph: Graph, stream: av.VideoStream, output: OutputContainer) -> None:
     for frame in pull_frames(graph):
         # The upload's header was checked, but a header can understate the duration.
-        if frame.time > MAX_DURATION_SECONDS + 1:
+        if (frame.time or 0) > MAX_DURATION_SECONDS + 1:
             raise UnusableVideoError(TOO_LONG_VIDEO_MESSAGE)
         # Otherwise the encoder would copy the source's choice of key frames.
         frame.pict_type = av.video.frame.PictureType.NONE
