@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 
-import {createModerator} from './support/accounts';
+import {type Account, createMember, createModerator} from './support/accounts';
 import {openApp} from './support/preview';
 import {findScreenFaults} from './support/screenAudit';
 import {expect, test} from './support/test';
@@ -13,7 +13,7 @@ interface Step {
 
 interface Walk {
   name: string;
-  isSignedIn?: boolean;
+  createAccount?: () => Promise<Account>;
   isFirstLaunch?: boolean;
   steps: Step[];
 }
@@ -36,7 +36,7 @@ const WALKS: Walk[] = [
   },
   {
     name: 'place',
-    isSignedIn: true,
+    createAccount: createMember,
     steps: [
       {control: 'Eat and drink'},
       {control: /^The Linden Café, /},
@@ -50,7 +50,7 @@ const WALKS: Walk[] = [
   },
   {
     name: 'event',
-    isSignedIn: true,
+    createAccount: createMember,
     steps: [
       {control: 'Events'},
       {control: 'Choose dates', shouldGoBack: true},
@@ -65,11 +65,11 @@ const WALKS: Walk[] = [
   },
   {
     name: 'member',
-    isSignedIn: true,
+    createAccount: createModerator,
     steps: [
       {control: 'Saved'},
       {control: 'Profile'},
-      {control: 'Edit name', shouldGoBack: true},
+      {control: /Edit name$/, shouldGoBack: true},
       {control: /my needs$/, shouldGoBack: true},
       {control: /^My reviews/, shouldGoBack: true},
       {control: /^My proposed events/, shouldGoBack: true},
@@ -100,12 +100,12 @@ async function auditScreen(page: Page, screenName: string): Promise<void> {
 }
 
 for (const {name: deviceName, viewport, fontScale} of DEVICES) {
-  for (const {name, isSignedIn, isFirstLaunch, steps} of WALKS) {
+  for (const {name, createAccount, isFirstLaunch, steps} of WALKS) {
     test(`the ${name} screens are accessible with ${deviceName}`, async ({page}) => {
       test.slow();
       await page.setViewportSize(viewport);
       await page.emulateMedia({reducedMotion: 'reduce'});
-      const token = isSignedIn ? (await createModerator()).token : '';
+      const token = createAccount ? (await createAccount()).token : '';
       await openApp(page, {fontScale, token, onboarded: !isFirstLaunch});
       await auditScreen(page, 'launch');
 

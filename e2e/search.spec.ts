@@ -99,6 +99,7 @@ test('at 200% text on a 320 pt screen, Apply is on screen', async ({page}) => {
 test('rotating to landscape keeps the search and puts the map beside the list', async ({page}) => {
   await searchNearMe(page);
   await page.getByRole('searchbox').fill('marlow bakery');
+  await expect(getCards(page)).toHaveCount(1);
 
   await page.setViewportSize({width: 844, height: 390});
 

@@ -19,3 +19,13 @@ configure({asyncUtilTimeout: 10_000});
 
 // TanStack Query notifies components from a timer, outside any `act` of the test.
 notifyManager.setNotifyFunction(notify => act(notify));
+
+// These libraries update their own state from layout timers, which no test can wrap in `act`.
+const SELF_UPDATING_COMPONENTS = /FlashList|ViewHolderCollection|VirtualizedList|BottomTabView/;
+const logError = console.error;
+console.error = (message, ...details) => {
+  const isActWarning = String(message).includes('not wrapped in act');
+  if (!(isActWarning && SELF_UPDATING_COMPONENTS.test(String(details[0])))) {
+    logError(message, ...details);
+  }
+};
