@@ -94,4 +94,4 @@ def load_near_city_index(around: Position | None = None) -> NearCityIndex:
     if around:
         box = compute_bounding_box(*around, MAX_DISTANCE_METERS)
         statement = statement.where(build_box_condition(City.lat, City.lon, box))
-    return NearCityIndex(map(tuple, db.session.execute(statement)))
+    return NearCityIndex((*row,) for row in db.session.execute(statement))

@@ -33,6 +33,7 @@ def search_cities(q: str, limit: int = 10, *, exact: bool = False) -> list[City]
         return []
     name_limit = MAX_QUALIFIED_CANDIDATES if qualifier_words else limit * NAMES_PER_CITY
     is_whole_name = CityName.name == name
+    conditions: list[ColumnElement[bool]]
     if exact:
         conditions = [is_whole_name & (CityName.weight >= MIN_EXACT_WEIGHT)]
     else:

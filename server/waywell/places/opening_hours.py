@@ -6,7 +6,7 @@ from datetime import UTC, date, datetime, time, timedelta
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
-from opening_hours import OpeningHours, ParserError, State
+from opening_hours import OpeningHours, State, validate
 
 from waywell.places.schemas import OpeningDay, OpeningSchedule, OpeningStatus
 
@@ -42,13 +42,10 @@ def build_schedule(
     expression: str, position: tuple[float, float], time_zone: str, now: datetime
 ) -> OpeningSchedule | None:
     """Return None when `expression` is better shown as written, with no open or closed claim."""
-    if UNRELIABLE_SYNTAX.search(expression) or not STATED_TIME.search(expression):
+    if not can_evaluate(expression):
         return None
     zone = ZoneInfo(time_zone)
-    try:
-        hours = OpeningHours(expression, timezone=zone, coords=position)
-    except ParserError:
-        return None
+    hours = OpeningHours(expression, timezone=zone, coords=position)
     local_now = now.astimezone(zone)
     midnight = datetime.combine(local_now.date(), time(), zone)
     # A day on either side keeps hours that run past midnight whole.
@@ -60,6 +57,14 @@ def build_schedule(
     return OpeningSchedule(
         week=[build_day(midnight + index * ONE_DAY, periods) for index in range(7)],
         status=build_status(periods, local_now),
+    )
+
+
+def can_evaluate(expression: str) -> bool:
+    return bool(
+        STATED_TIME.search(expression)
+        and not UNRELIABLE_SYNTAX.search(expression)
+        and validate(expression)
     )
 
 

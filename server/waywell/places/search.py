@@ -1,6 +1,7 @@
 """Place search: ranks the matches, then reads what their cards show."""
 
 from collections.abc import Sequence
+from typing import Any
 
 from pydantic import TypeAdapter
 from sqlalchemy import BigInteger, any_, bindparam, select
@@ -79,7 +80,9 @@ def build_summaries(ranks: Sequence[Rank], requested_mask: int) -> list[PlaceSum
     place_ids = [rank.place_id for rank in ranks]
     result = db.session.connection().execute(CARD_COLUMNS, {"place_ids": place_ids})
     column_names = list(result.keys())
-    cards = {row.id: dict(zip(column_names, row, strict=True)) for row in result.all()}
+    cards: dict[int, dict[str, Any]] = {
+        row.id: dict(zip(column_names, row, strict=True)) for row in result.all()
+    }
     summaries = []
     for rank in ranks:
         card = cards[rank.place_id]
