@@ -55,5 +55,7 @@ export function invalidateReviews(queryClient: QueryClient, target: Target): voi
     reviewKeys.mine,
     ...(target.targetType === 'place' ? placeQueryKeys : []),
   ];
-  queryKeys.forEach(queryKey => void queryClient.invalidateQueries({queryKey}));
+  for (const queryKey of queryKeys) {
+    void queryClient.invalidateQueries({queryKey});
+  }
 }

@@ -12,7 +12,7 @@ import {ReportReviewButton} from './ReportReviewButton';
 import {ReviewBody} from './ReviewBody';
 import {formatReviewDate} from './formatReviewDate';
 
-export const ReviewCard = memo(function ReviewCard({review}: {review: ReviewDetail | MyReview}) {
+function ReviewCardView({review}: {review: ReviewDetail | MyReview}) {
   const {userId} = useSession();
   const {isCramped} = useLayout();
   const isOwn = userId !== null && review.userId === userId;
@@ -35,4 +35,6 @@ export const ReviewCard = memo(function ReviewCard({review}: {review: ReviewDeta
       {isOwn && <OwnReviewFooter key={review.id} review={review} />}
     </View>
   );
-});
+}
+
+export const ReviewCard = memo(ReviewCardView);

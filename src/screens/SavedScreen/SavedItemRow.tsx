@@ -31,7 +31,7 @@ function buildCardPlace(place: PlaceDetail, neededIds: string[]): CardPlace {
   };
 }
 
-export const SavedItemRow = memo(function SavedItemRow({item}: {item: SavedItemDetail}) {
+function SavedItemRowView({item}: {item: SavedItemDetail}) {
   const navigation = useNavigation();
   const neededIds = useProfile()?.criteriaIds ?? [];
   const {place, event, targetType, targetId} = item;
@@ -59,4 +59,6 @@ export const SavedItemRow = memo(function SavedItemRow({item}: {item: SavedItemD
       <View className="pt-2">{saveButton}</View>
     </View>
   );
-});
+}
+
+export const SavedItemRow = memo(SavedItemRowView);
