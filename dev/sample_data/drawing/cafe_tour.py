@@ -34,8 +34,8 @@ FLOOR_COLOUR = lighten_colour(WOOD, 0.35)
 VIDEO_SIZE = (2880, 1440)
 FRAME_RATE = 4
 FRAME_COUNT = 24
-# The heading of the counter. The players open on the view from 0° to 100°.
-COUNTER_HEADING = 45
+# The middle of the frame, where the players start.
+COUNTER_HEADING = 180
 
 
 def create_wall_plane(panorama: Panorama, wall_index: int, inset: float = 0) -> Plane:

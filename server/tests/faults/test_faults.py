@@ -44,6 +44,7 @@ def test_sockets_resume_after_a_postgresql_restart(app, settings, cluster):
         client.watch_rooms(["place:1"])
         cluster.crash()
         wait_until(lambda: "Live updates interrupted" in web.read_log())
+        # Reading this acknowledgement discards the `resync` of the listener's first connection.
         client.watch_rooms(["place:1"])
         cluster.start()
         client.receive_event("resync")
