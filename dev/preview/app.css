@@ -32,7 +32,9 @@ body {
   zoom: var(--font-scale);
 }
 
-/* A phone draws no focus ring around a heading that takes screen-reader focus. */
+/* A phone draws no focus ring around a field, or a heading that takes screen-reader focus. */
+input:focus,
+textarea:focus,
 [tabindex='-1']:focus {
   outline: none;
 }

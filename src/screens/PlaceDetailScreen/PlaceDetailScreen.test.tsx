@@ -10,6 +10,7 @@ import {
   createPlaceFacts,
 } from '../../../dev/fakes/api/placeDetailHandlers';
 import {createFakeDevice} from '../../../dev/fakes/createFakeDevice';
+import {pressButton} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/render';
 
 const route = {name: 'PlaceDetail', params: {placeId: '1', distanceMeters: 350}};
@@ -22,10 +23,6 @@ async function openPlace(overrides = {}, {needs = [], handlers = []} = {}) {
   });
   await screen.findByRole('heading', {name: 'Mobility'});
   return app;
-}
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', {name}));
 }
 
 describe('facts', () => {
@@ -81,7 +78,7 @@ describe('facts', () => {
     await openPlace();
     expect(screen.queryByLabelText('Induction loop: Unknown')).toBeNull();
 
-    pressButton('1 unknown in Hearing');
+    await pressButton('1 unknown in Hearing');
 
     expect(screen.getByLabelText('Induction loop: Unknown')).toBeVisible();
   });
@@ -185,7 +182,7 @@ describe('overview', () => {
       tourDescription: 'A level room.',
     });
 
-    pressButton('360° tour');
+    await pressButton('360° tour');
 
     expect(await screen.findByRole('button', {name: 'Look left'})).toBeVisible();
   });
@@ -195,7 +192,7 @@ describe('overview', () => {
       photos: [{url: 'a.jpg', thumbnailUrl: 'a.jpg', description: 'A level entrance.'}],
     });
 
-    pressButton('Photo 1 of 1: A level entrance.');
+    await pressButton('Photo 1 of 1: A level entrance.');
 
     expect(screen.getByText('A level entrance.')).toBeVisible();
   });
@@ -205,7 +202,7 @@ describe('actions', () => {
   test('Share sends the public address and nothing about the user', async () => {
     const {device} = await openPlace({}, {needs: ['wheelchair_access']});
 
-    pressButton('Share');
+    await pressButton('Share');
 
     expect(device.calls.sharedLinks).toEqual([
       {title: 'The Linden Café', url: 'https://waywell.test/web/places/1'},
@@ -215,7 +212,7 @@ describe('actions', () => {
   test('Directions opens the map app at the place', async () => {
     const {device} = await openPlace();
 
-    pressButton('Directions');
+    await pressButton('Directions');
 
     expect(device.calls.destinations).toEqual([
       {name: 'The Linden Café', lat: 51.4576, lon: -2.5879},
@@ -226,7 +223,7 @@ describe('actions', () => {
     const {device} = await openPlace();
     jest.spyOn(device.links, 'openDirections').mockRejectedValue(new Error('No activity found'));
 
-    pressButton('Directions');
+    await pressButton('Directions');
 
     expect(await screen.findByText('Install a map app to get directions.')).toBeVisible();
   });
@@ -267,7 +264,7 @@ describe('loading', () => {
     renderApp({handlers: [createPlaceDetailHandler(createPlaceDetail())]});
     await screen.findByRole('heading', {name: 'The Linden Café'});
 
-    pressButton('Back');
+    await pressButton('Back');
 
     expect(await screen.findByRole('button', {name: 'Near me'})).toBeVisible();
   });

@@ -6,6 +6,7 @@ import {
   createPlaceDetailHandler,
 } from '../../../dev/fakes/api/placeDetailHandlers';
 import {createFakeDevice} from '../../../dev/fakes/createFakeDevice';
+import {pressButton} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/render';
 
 jest.mock('react-native-reanimated', () => ({
@@ -52,7 +53,7 @@ test.each([
 ])('"%s" announces "%s"', async (name, expectedAnnouncement) => {
   const {device} = await openTour();
 
-  fireEvent.press(screen.getByRole('button', {name}));
+  await pressButton(name);
 
   await waitFor(() => expect(device.calls.announcements).toContain(expectedAnnouncement));
 });
@@ -70,7 +71,7 @@ test('tilting is ignored once its switch is off', async () => {
   fireEvent.press(screen.getByRole('switch', {name: 'Tilt to look around'}));
 
   act(() => device.controls.emitRotation({rightDegrees: 45, upDegrees: 0}));
-  fireEvent.press(screen.getByRole('button', {name: 'Look right'}));
+  await pressButton('Look right');
 
   await waitFor(() => expect(device.calls.announcements).toContain('Heading 30 degrees, level'));
 });
@@ -91,7 +92,7 @@ test('a device without a gyroscope has no tilt switch', async () => {
 test('Pause stops the video', async () => {
   await openTour();
 
-  fireEvent.press(screen.getByRole('button', {name: 'Pause'}));
+  await pressButton('Pause');
 
   expect(getVideo()).toHaveProp('aria-label', 'Paused');
 });
@@ -109,7 +110,7 @@ test('Try again brings the video back', async () => {
   await openTour();
   fireEvent(getVideo(), 'error');
 
-  fireEvent.press(screen.getByRole('button', {name: 'Try again'}));
+  await pressButton('Try again');
 
   expect(getVideo()).toHaveProp('aria-label', 'Playing');
 });
