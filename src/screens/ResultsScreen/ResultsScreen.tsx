@@ -70,6 +70,7 @@ export function ResultsScreen({navigation, route}: RootScreenProps<'Results'>) {
             )}>
             <ResultsList
               search={search}
+              hasNotices={!isListCovered}
               shouldFocusTitle={!route.params?.shouldFocusSearch}
               onOpenPlace={openPlace}
               onChangeLocation={cityPrompt.openPrompt}

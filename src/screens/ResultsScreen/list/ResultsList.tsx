@@ -6,25 +6,17 @@ import type {PlaceSummary} from '@/api/generated';
 import {PagedList} from '@/components/PagedList';
 
 import {SEARCH_FAILED_MESSAGE} from '../resultsText';
-import type {PlaceSearchState} from '../usePlaceSearch';
 import {NoResults} from './NoResults';
 import {RecentSearchesButton} from './RecentSearchesButton';
 import {ResultCard} from './ResultCard';
-import {ResultsSummary} from './ResultsSummary';
+import {ResultsSummary, type ResultsSummaryProps} from './ResultsSummary';
 
-interface ResultsListProps {
-  search: PlaceSearchState;
-  shouldFocusTitle: boolean;
+interface ResultsListProps extends ResultsSummaryProps {
   onOpenPlace: (place: PlaceSummary) => void;
-  onChangeLocation: () => void;
 }
 
-export function ResultsList({
-  search,
-  shouldFocusTitle,
-  onOpenPlace,
-  onChangeLocation,
-}: ResultsListProps) {
+export function ResultsList({onOpenPlace, ...summaryProps}: ResultsListProps) {
+  const {search, onChangeLocation} = summaryProps;
   const listRef = useRef<FlashListRef<PlaceSummary>>(null);
   const {query, request} = search;
 
@@ -48,13 +40,7 @@ export function ResultsList({
         scrollEnabled={search.center !== null}
         errorAction={<RecentSearchesButton />}
         errorTitle={SEARCH_FAILED_MESSAGE}
-        ListHeaderComponent={
-          <ResultsSummary
-            shouldFocusTitle={shouldFocusTitle}
-            search={search}
-            onChangeLocation={onChangeLocation}
-          />
-        }
+        ListHeaderComponent={<ResultsSummary {...summaryProps} />}
         emptyState={<NoResults search={search} onChangeLocation={onChangeLocation} />}
       />
     </View>

@@ -8,14 +8,21 @@ import {SearchNotices} from '../SearchNotices';
 import {formatResultCount, formatResultsOrder, formatResultsTitle} from '../resultsText';
 import type {PlaceSearchState} from '../usePlaceSearch';
 
-interface ResultsSummaryProps {
+export interface ResultsSummaryProps {
   search: PlaceSearchState;
   /** False when the screen opens with the search field focused. */
   shouldFocusTitle: boolean;
+  /** False under the map, which displays and announces the same notices. */
+  hasNotices: boolean;
   onChangeLocation: () => void;
 }
 
-export function ResultsSummary({search, shouldFocusTitle, onChangeLocation}: ResultsSummaryProps) {
+export function ResultsSummary({
+  search,
+  shouldFocusTitle,
+  hasNotices,
+  onChangeLocation,
+}: ResultsSummaryProps) {
   const Title = shouldFocusTitle ? ScreenTitle : Text;
   const resultCount = formatResultCount(search);
   const isEmpty = search.query.data?.pages[0]?.items.length === 0;
@@ -47,7 +54,7 @@ export function ResultsSummary({search, shouldFocusTitle, onChangeLocation}: Res
       {search.area && !isEmpty && (
         <Text variant="small">Distances are from the centre of the area.</Text>
       )}
-      <SearchNotices search={search} />
+      {hasNotices && <SearchNotices search={search} />}
     </View>
   );
 }
