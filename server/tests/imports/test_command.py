@@ -5,7 +5,7 @@ import time
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
-from sqlalchemy import func, select
+from sqlalchemy import func, select, text
 
 from tests.cities.factories import create_city
 from tests.imports.files import (
@@ -101,6 +101,22 @@ def test_second_import_is_refused_while_one_is_running(app, files):
     import_file(path)
     with pytest.raises(ConflictError, match="Another import is running"):
         call_on_another_connection(app, lambda: import_file(path))
+
+
+def test_command_waits_for_a_running_import(app, files, run_import):
+    path = files.write_osm(RENAMED_CAFE)
+    import_file(path)
+    waiting_locks = text("""
+        SELECT count(*) FROM pg_locks JOIN pg_database ON database = pg_database.oid
+        WHERE NOT granted AND datname = current_database()
+    """)
+    with ThreadPoolExecutor(1) as executor:
+        runner = app.test_cli_runner()
+        command = executor.submit(runner.invoke, args=["places", "import", str(path)])
+        while not (command.done() or db.session.scalar(waiting_locks)):
+            time.sleep(0.05)
+        db.session.commit()
+    assert "Unchanged: 1" in command.result().output
 
 
 def import_and_wait(settings, path, has_written):

@@ -84,3 +84,16 @@ def test_unedited_cells_do_not_contradict_a_later_correction(files, exported_row
 def test_id_from_another_database_does_not_change_an_unrelated_place(files, exported_row):
     files.import_csv(exported_row | {"name": "Aurora", "lat": "10.5"})
     assert [place.name for place in list_places()] == ["Café de l’Église", "Aurora"]
+
+
+def test_fresh_export_keeps_an_earlier_edit_that_conflicts(files, exported_row):
+    files.import_csv(exported_row | {"air_conditioning": "no"})
+    files.import_csv(*export_rows())
+    assert get_fact(get_place(), "air_conditioning").source == "multiple"
+
+
+def test_edit_stays_when_its_row_is_absent_from_the_next_export(files, exported_row):
+    files.import_csv(exported_row | {"captions": "yes"})
+    create_place(name="Aurora", city="Lyon")
+    files.import_csv(*export_rows("Lyon"))
+    assert get_fact(get_place(), "captions").value == "yes"

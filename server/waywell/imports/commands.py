@@ -13,7 +13,7 @@ from waywell.cities.geonames import count_cities
 from waywell.database import db
 from waywell.errors import ServiceError
 from waywell.imports.export import build_template_xlsx, generate_export_csv, generate_template_csv
-from waywell.imports.pipeline.run import Stage
+from waywell.imports.pipeline.run import Stage, wait_for_other_imports
 from waywell.imports.service import import_file
 from waywell.imports.summary import (
     MAX_REMOVED_PERCENT,
@@ -49,6 +49,7 @@ def import_places(file: Path, dataset: str | None, dry_run: bool, force: bool) -
                 progress_bar.set_postfix_str(f"{record_count:,} records", refresh=False)
             progress_bar.set_description_str(stage)
 
+        wait_for_other_imports()
         try:
             summary = import_file(
                 file,

@@ -28,35 +28,42 @@ CLEAR_FOREIGN_IDS = f"""
         )
     )
 """
-# A cell that this dataset edited before equals the place's value by now, and must stay.
+# An unedited cell keeps this dataset's earlier edit, which the place may show by now.
 KEEP_EDITED_TEXT = f"""
     {{0}} = CASE WHEN staged.{{0}} <> {CLEAN_TEXT.format("place.{0}")}
-                   OR staged.{{0}} = previous.{{0}} THEN staged.{{0}} END
+                 THEN staged.{{0}} ELSE previous.{{0}} END
 """
 # Spreadsheet programs round coordinates, so a move of under a metre is not an edit.
 KEEP_EDITED_POSITION = f"""
     {{0}} = CASE WHEN {build_distance("place", "staged")} > 1
-                   OR {build_distance("previous", "staged")} <= 1 THEN staged.{{0}} END
+                 THEN staged.{{0}} ELSE previous.{{0}} END
+"""
+KEEP_EDITED_STATEMENTS = f"""
+    SELECT DISTINCT ON (statement ->> 'criterion_id') statement
+    FROM (
+        SELECT statement, true AS is_edited
+        FROM jsonb_array_elements(staged.statements) AS statement
+        WHERE NOT EXISTS (
+            SELECT FROM place_criterion AS fact
+            WHERE fact.place_id = place.id
+              AND fact.criterion_id = statement ->> 'criterion_id'
+              AND fact.value = statement ->> 'value'
+              AND {CLEAN_TEXT.format("fact.note")} = coalesce(statement ->> 'note', '')
+        )
+        UNION ALL
+        SELECT jsonb_array_elements(previous.statements), false
+    ) AS candidate
+    ORDER BY statement ->> 'criterion_id', is_edited DESC
 """
 KEEP_EDITED_CELLS = f"""
     UPDATE staged_record AS staged SET
         {join_columns(KEEP_EDITED_TEXT, TEXT_COLUMNS)},
         {join_columns(KEEP_EDITED_POSITION, ("lat", "lon"))},
-        statements = (
-            SELECT coalesce(jsonb_agg(statement), '[]')
-            FROM jsonb_array_elements(staged.statements) AS statement
-            WHERE previous.statements @> jsonb_build_array(statement - 'raw_value') OR NOT EXISTS (
-                SELECT FROM place_criterion AS fact
-                WHERE fact.place_id = place.id
-                  AND fact.criterion_id = statement ->> 'criterion_id'
-                  AND fact.value = statement ->> 'value'
-                  AND {CLEAN_TEXT.format("fact.note")} = coalesce(statement ->> 'note', '')
-            )
-        )
+        statements = to_jsonb(ARRAY({KEEP_EDITED_STATEMENTS}))
     FROM place
     LEFT JOIN source_record AS previous
         ON previous.place_id = place.id AND previous.namespace = :namespace
-       AND previous.is_amendment AND previous.dataset_ids <> '{{}}'
+       AND previous.is_amendment
     WHERE place.id = staged.exported_place_id
 """
 DELETE_UNEDITED_ROWS = f"""

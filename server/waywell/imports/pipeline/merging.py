@@ -11,7 +11,7 @@ AFFECTED_PLACES = """
     FROM (
         SELECT place_id, false AS has_lost_record FROM changed_record
         UNION ALL
-        SELECT place_id, NOT is_amendment FROM missing_record
+        SELECT place_id, true FROM missing_record
         UNION ALL
         SELECT place_id, subject = 'status'
         FROM certified_difference JOIN place ON place.id = place_id AND NOT certified

@@ -91,6 +91,11 @@ def run_pipeline(
     return summary
 
 
+def wait_for_other_imports() -> None:
+    """Take the import lock for this transaction, where `run_pipeline` alone would refuse."""
+    db.session.execute(select(func.pg_advisory_xact_lock(IMPORT_LOCK_KEY)))
+
+
 def prepare_transaction() -> None:
     if not db.session.scalar(select(func.pg_try_advisory_xact_lock(IMPORT_LOCK_KEY))):
         raise ConflictError("Another import is running. Try again when it has finished.")

@@ -6,10 +6,11 @@ from waywell.imports.summary import ImportSummary
 
 CONTENT_COLUMNS = (*DETAIL_COLUMNS, "normalized_name", "statements")
 
+# An export may cover one city, so an edit stays when its row is absent from the next one.
 MISSING_RECORDS = """
-    SELECT source_id, place_id, is_amendment
+    SELECT source_id, place_id
     FROM source_record AS stored
-    WHERE namespace = :namespace AND :dataset_id = ANY (dataset_ids)
+    WHERE namespace = :namespace AND :dataset_id = ANY (dataset_ids) AND NOT is_amendment
       AND NOT EXISTS (SELECT FROM staged_record WHERE source_id = stored.source_id)
       AND NOT EXISTS (SELECT FROM invalid_record WHERE source_id = stored.source_id)
 """

@@ -120,6 +120,7 @@ def write_places(run: ImportRun) -> None:
             )
     for statement in (UPDATE_PLACES, DELETE_CRITERIA, INSERT_CRITERIA):
         run.execute(statement)
+    run.execute("SET LOCAL enable_nestloop TO DEFAULT")
     refresh_search_words()
     run.execute(FLUSH_TRIGRAM_INDEXES)
 
