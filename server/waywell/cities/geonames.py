@@ -52,7 +52,7 @@ def build_city_rows(cities: Sequence[GeonamesCity]) -> Iterator[tuple[object, ..
     )
     for city in cities:
         name, lat, lon = city["name"], city["latitude"], city["longitude"]
-        region = None
+        region: str | None = None
         if city["countrycode"] == "US":
             region = state_names.get(city["admin1code"])
         elif name_counts[city["countrycode"], name] > 1:
