@@ -8,11 +8,14 @@ from tests.imports.files import (
     LAT,
     LON,
     build_node,
+    build_shop_nodes,
     get_fact,
     get_place,
     list_places,
     search_places,
 )
+from waywell.bulk_copy import copy_rows
+from waywell.imports.pipeline import writing
 from waywell.places.editing import PlaceDetails, create_place
 
 pytestmark = pytest.mark.usefixtures("app")
@@ -127,3 +130,17 @@ def test_place_page_credits_every_source(client, files):
         "© OpenStreetMap contributors, Open Database Licence",
         "Council survey",
     ]
+
+
+def test_places_are_written_in_batches(files, monkeypatch):
+    batch_sizes = []
+
+    def record_batch(table_and_columns, rows):
+        batch = list(rows)
+        batch_sizes.append(len(batch))
+        copy_rows(table_and_columns, batch)
+
+    monkeypatch.setattr(writing, "BATCH_SIZE", 2)
+    monkeypatch.setattr(writing, "copy_rows", record_batch)
+    files.import_osm(*build_shop_nodes(5))
+    assert (batch_sizes, len(list_places())) == ([2, 2, 1], 5)

@@ -106,12 +106,9 @@ def write_places(run: ImportRun) -> None:
     get_near_city_index = cache(load_near_city_index)
     # COPY overlaps the two processes: PostgreSQL indexes one row while Python derives the next.
     for table_name, condition in (("place", "is_new"), ("updated_place", "NOT is_new")):
-        query = text(SELECT_CHANGED_PLACES.format(condition)).execution_options(
-            yield_per=BATCH_SIZE
-        )
-        for places in db.session.execute(
-            query.execution_options(yield_per=BATCH_SIZE)
-        ).partitions():
+        query = text(SELECT_CHANGED_PLACES.format(condition))
+        result = db.session.execute(query, execution_options={"stream_results": True})
+        for places in result.partitions(BATCH_SIZE):
             positions = [(place.lat, place.lon) for place in places if not place.city]
             near_cities = get_near_city_index().find_names(positions) if positions else []
             copy_rows(
