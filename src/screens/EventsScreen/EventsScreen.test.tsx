@@ -5,11 +5,12 @@ import type {EventDetail, ListEventsData} from '@/api/generated';
 import {FakeApiError, defineHandler} from '../../../dev/fakes/api/createFakeApi';
 import {createEventDetail, createEventHandlers} from '../../../dev/fakes/api/eventHandlers';
 import {createFakeDevice} from '../../../dev/fakes/createFakeDevice';
+import {freezeDate} from '../../../dev/testing/freezeDate';
+import {pressButton} from '../../../dev/testing/interactions';
 import {type RenderedApp, renderComponent} from '../../../dev/testing/render';
 import {EventsScreen} from './EventsScreen';
 
-beforeEach(() => jest.useFakeTimers({now: new Date(2027, 0, 11, 12), advanceTimers: true}));
-afterEach(() => jest.useRealTimers());
+freezeDate(new Date(2027, 0, 11, 12));
 
 function renderEvents(events?: EventDetail[], device = createFakeDevice()) {
   return renderComponent(<EventsScreen />, {device, handlers: createEventHandlers(events)});
@@ -17,10 +18,6 @@ function renderEvents(events?: EventDetail[], device = createFakeDevice()) {
 
 function getLastSearch({api}: RenderedApp) {
   return api.requests.findLast(({pathname}) => pathname === '/events')?.query;
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', {name}));
 }
 
 test('a card reads its title, date, venue and access', async () => {

@@ -18,6 +18,7 @@ import {MODERATION_KEY} from '@/api/moderationQueries';
 import {FakeApiError, defineHandler} from '../../../dev/fakes/api/createFakeApi';
 import {createEventDetail} from '../../../dev/fakes/api/eventHandlers';
 import {createFakeDevice} from '../../../dev/fakes/createFakeDevice';
+import {pressButton} from '../../../dev/testing/interactions';
 import {type RenderedApp, renderComponent} from '../../../dev/testing/render';
 import {createSignedInOptions} from '../../../dev/testing/signedIn';
 import {ModerationScreen} from './ModerationScreen';
@@ -90,10 +91,6 @@ function renderModeration(device = createFakeDevice()) {
 
 function listDecisions({api}: RenderedApp) {
   return api.requests.filter(({method}) => method === 'POST').map(({body}) => body);
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', {name}));
 }
 
 async function simulateLiveUpdate({queryClient}: RenderedApp, events: PendingEvent[]) {

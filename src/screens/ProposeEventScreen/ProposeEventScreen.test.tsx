@@ -10,13 +10,14 @@ import type {RootParams} from '@/navigation/routes';
 
 import {FakeApiError, defineHandler} from '../../../dev/fakes/api/createFakeApi';
 import {createEventDetail, createEventHandlers} from '../../../dev/fakes/api/eventHandlers';
+import {freezeDate} from '../../../dev/testing/freezeDate';
+import {pressButton} from '../../../dev/testing/interactions';
 import {type RenderedApp, renderApp} from '../../../dev/testing/render';
 import {createSignedInOptions} from '../../../dev/testing/signedIn';
 
 const UNAVAILABLE = new FakeApiError(503, {code: 'unavailable', message: 'Try again in a moment.'});
 
-beforeEach(() => jest.useFakeTimers({now: new Date(2027, 0, 11, 12), advanceTimers: true}));
-afterEach(() => jest.useRealTimers());
+freezeDate(new Date(2027, 0, 11, 12));
 
 async function renderForm(params?: RootParams['ProposeEvent'], event?: Partial<EventDetail>) {
   const handlers = createEventHandlers([createEventDetail({status: 'pending', ...event})]);
@@ -32,10 +33,6 @@ function createFailingHandler(url: '/events' | '/media', error: FakeApiError) {
   return defineHandler<ProposeEventData | UploadMediaData, never>('POST', url, () => {
     throw error;
   });
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', {name}));
 }
 
 async function fillField(label: string, text: string) {
