@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import type {Locator, Page} from '@playwright/test';
 import dayjs from 'dayjs';
 
 import {type Account, createMember, createModerator} from './support/accounts';
@@ -46,11 +46,15 @@ async function openProposalForm(page: Page, title: string): Promise<Account> {
   return member;
 }
 
+/** A sheet traps the keyboard's focus until it has faded out. */
+async function chooseInSheet(page: Page, option: Locator) {
+  await option.click();
+  await expect(page.getByRole('button', {name: 'Close', includeHidden: true})).toHaveCount(0);
+}
+
 async function chooseCity(page: Page, cityName: string) {
   await page.getByRole('searchbox', {name: 'City'}).fill(cityName);
-  await getButton(page, new RegExp(`^${cityName},`))
-    .first()
-    .click();
+  await chooseInSheet(page, getButton(page, new RegExp(`^${cityName},`)).first());
 }
 
 async function typeAddress(page: Page, address: string, cityName: string) {
@@ -67,7 +71,7 @@ async function enterSchedule(page: Page, date: dayjs.Dayjs, startTime: string, e
   while (!(await dayButton.isVisible())) {
     await getButton(page, 'Next month').click();
   }
-  await dayButton.click();
+  await chooseInSheet(page, dayButton);
   await page.getByRole('textbox', {name: 'Start time'}).fill(startTime);
   await page.getByRole('textbox', {name: 'End time'}).fill(endTime);
 }
@@ -164,7 +168,7 @@ test('a venue is chosen by search through labelled controls, without a map', asy
 
   await getButton(page, /^Place:/).click();
   await page.getByRole('searchbox', {name: 'Place name'}).fill('linden cafe');
-  await getButton(page, /^The Linden Café,/).click();
+  await chooseInSheet(page, getButton(page, /^The Linden Café,/));
   await enterSchedule(page, NEXT_WEEK, '10', '11');
   await sendProposal(page);
 

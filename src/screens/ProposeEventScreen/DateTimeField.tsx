@@ -34,6 +34,13 @@ export function DateTimeField({label, onSelectDate, ...controllerProps}: DateTim
     setIsSheetOpen(false);
   }
 
+  function normalizeTime() {
+    const time = parseTimeText(timeText);
+    if (time) {
+      field.onChange({date, timeText: time});
+    }
+  }
+
   return (
     <Field label={label} error={error}>
       <View className={clsx('gap-2', !isCramped && 'flex-row')}>
@@ -55,7 +62,7 @@ export function DateTimeField({label, onSelectDate, ...controllerProps}: DateTim
           accessibilityHint={error ?? '24-hour time, such as 19:30'}
           value={timeText}
           onChangeText={text => field.onChange({date, timeText: text})}
-          onBlur={() => field.onChange({date, timeText: parseTimeText(timeText) ?? timeText})}
+          onBlur={normalizeTime}
           inputMode="numeric"
           placeholder="HH:MM"
           placeholderTextColor={colors.secondary}
