@@ -35,7 +35,7 @@ function summarizeNotes(notes: string): string {
   return `${text.slice(0, MAX_SUMMARY_LENGTH).replace(/[,.;:]? \S*$/, '')}…`;
 }
 
-export const EventCard = memo(function EventCard({event, isCompact = false}: EventCardProps) {
+function EventCardView({event, isCompact = false}: EventCardProps) {
   const navigation = useNavigation();
   const {isCramped} = useLayout();
   const accessSummary = summarizeNotes(event.accessibilityNotes);
@@ -74,4 +74,6 @@ export const EventCard = memo(function EventCard({event, isCompact = false}: Eve
       </View>
     </Pressable>
   );
-});
+}
+
+export const EventCard = memo(EventCardView);
