@@ -42,7 +42,7 @@ class SocketClient:
             pass
         return event[1:]
 
-    def receive_update(self):
+    def receive_update(self) -> object:
         return self.receive_event("update")[0]
 
     def watch_rooms(self, room_names):
