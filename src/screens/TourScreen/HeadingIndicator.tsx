@@ -14,7 +14,7 @@ export function HeadingIndicator({camera: {direction}}: {camera: TourCamera}) {
   useAnimatedReaction(
     () => roundHeading(direction.get().heading),
     (current, previous) => {
-      if (current !== previous) {
+      if (current !== (previous ?? 0)) {
         scheduleOnRN(setHeading, current);
       }
     },

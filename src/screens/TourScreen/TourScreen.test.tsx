@@ -46,16 +46,19 @@ test('the description comes before the player’s controls', async () => {
 });
 
 test.each([
-  ['Look left', 'Heading 330 degrees, level'],
-  ['Look right', 'Heading 30 degrees, level'],
-  ['Look up', 'Heading 0 degrees, 15 degrees up'],
-  ['Look down', 'Heading 0 degrees, 15 degrees down'],
-])('"%s" announces "%s"', async (name, expectedAnnouncement) => {
+  ['Look left', 'Heading 330 degrees', 'level'],
+  ['Look right', 'Heading 30 degrees', 'level'],
+  ['Look up', 'Heading 0 degrees', '15 degrees up'],
+  ['Look down', 'Heading 0 degrees', '15 degrees down'],
+])('"%s" announces "%s, %s"', async (name, expectedHeading, expectedPitch) => {
   const {device} = await openTour();
 
   await pressButton(name);
+  await screen.findByLabelText(expectedHeading);
 
-  await waitFor(() => expect(device.calls.announcements).toContain(expectedAnnouncement));
+  await waitFor(() =>
+    expect(device.calls.announcements).toContain(`${expectedHeading}, ${expectedPitch}`),
+  );
 });
 
 test('tilting the device turns the view', async () => {
@@ -73,7 +76,9 @@ test('tilting is ignored once its switch is off', async () => {
   act(() => device.controls.emitRotation({rightDegrees: 45, upDegrees: 0}));
   await pressButton('Look right');
 
-  await waitFor(() => expect(device.calls.announcements).toContain('Heading 30 degrees, level'));
+  await screen.findByLabelText('Heading 30 degrees');
+
+  expect(device.calls.announcements).toContain('Heading 30 degrees, level');
 });
 
 test('under reduced motion the tour starts paused with tilt off', async () => {
