@@ -2,8 +2,6 @@ import clsx from 'clsx';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
-import {useIconScale} from '@/hooks/useIconScale';
-
 import {Icon, type IconName} from './Icon';
 import {Pressable} from './Pressable';
 import {Text} from './Text';
@@ -22,9 +20,6 @@ interface ChoiceRowProps extends ChoiceProps {
   onPress: () => void;
 }
 
-/** Paper's indicators are only drawn here, so their own press animation would never be seen. */
-export const STATIC_INDICATOR_THEME = {animation: {scale: 0}};
-
 /** The base of checkbox, radio and switch rows. The whole row is the control. */
 export function ChoiceRow({
   label,
@@ -34,7 +29,6 @@ export function ChoiceRow({
   indicator,
   ...props
 }: ChoiceRowProps) {
-  const iconScale = useIconScale();
   return (
     <Pressable
       label={label}
@@ -48,10 +42,7 @@ export function ChoiceRow({
         <Text variant={isChecked || props.role === 'switch' ? 'label' : 'body'}>{label}</Text>
         {description && <Text variant="small">{description}</Text>}
       </View>
-      <View
-        aria-hidden
-        className={clsx('pointer-events-none', props.isDisabled && 'opacity-40')}
-        style={props.role !== 'switch' && {transform: [{scale: iconScale}]}}>
+      <View aria-hidden className={clsx('pointer-events-none', props.isDisabled && 'opacity-40')}>
         {indicator}
       </View>
     </Pressable>

@@ -1,6 +1,5 @@
-import {RadioButton} from 'react-native-paper';
-
-import {type ChoiceProps, ChoiceRow, STATIC_INDICATOR_THEME} from './ChoiceRow';
+import {type ChoiceProps, ChoiceRow} from './ChoiceRow';
+import {Icon} from './Icon';
 
 interface RadioRowProps extends ChoiceProps {
   onPress: () => void;
@@ -11,10 +10,9 @@ export function RadioRow(props: RadioRowProps) {
     <ChoiceRow
       role="radio"
       indicator={
-        <RadioButton.Android
-          value={props.label}
-          status={props.isChecked ? 'checked' : 'unchecked'}
-          theme={STATIC_INDICATOR_THEME}
+        <Icon
+          name={props.isChecked ? 'radiobox-marked' : 'radiobox-blank'}
+          color={props.isChecked ? 'link' : 'secondary'}
         />
       }
       {...props}
