@@ -4,7 +4,6 @@ from apiflask import APIBlueprint, APIFlask
 from flask import redirect, url_for
 from werkzeug import Response
 
-from waywell.places.criteria import CRITERIA_BY_ID
 from waywell.website import error_pages, event_pages, formatting, news_pages, place_pages
 from waywell.website.links import build_directions_url, build_page_url
 
@@ -34,6 +33,5 @@ def redirect_to_search() -> Response:
 
 
 def register_website(app: APIFlask) -> None:
-    app.jinja_env.globals["CRITERIA_BY_ID"] = CRITERIA_BY_ID
     app.register_blueprint(blueprint)
     app.register_error_handler(HTTPStatus.NOT_FOUND, error_pages.handle_unknown_address)
