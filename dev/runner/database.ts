@@ -4,7 +4,7 @@ import {Client} from 'pg';
 import type {ProcessGroup} from './ProcessGroup';
 import {SERVER_DIRECTORY, type StackSettings, getServerExecutable} from './stackSettings';
 
-async function executeSql(
+export async function executeSql(
   databaseUrl: string,
   sql: string,
   values?: unknown[],

@@ -26,9 +26,8 @@ function createApiContext(headers: Record<string, string>) {
   return request.newContext({baseURL: stack.apiUrl, extraHTTPHeaders: headers});
 }
 
-/** Creates an account through the API, with the code from a real SMTP delivery. */
-export async function createMember(displayName = 'Sam Tester'): Promise<Account> {
-  const email = createUniqueEmail();
+/** Signs in with the code from a real SMTP delivery. A new address gets an account. */
+export async function signInThroughApi(email: string): Promise<Pick<Account, 'token' | 'api'>> {
   const visitorApi = await createApiContext(createClientHeaders());
   const code = await receiveSignInCode(email, () =>
     visitorApi.post('/auth/request-code', {data: {email}}),
@@ -36,8 +35,12 @@ export async function createMember(displayName = 'Sam Tester'): Promise<Account>
   const response = await visitorApi.post('/auth/verify', {data: {email, code}});
   await expect(response).toBeOK();
   const {token} = await response.json();
+  return {token, api: await createApiContext({Authorization: `Bearer ${token}`})};
+}
 
-  const api = await createApiContext({Authorization: `Bearer ${token}`});
+export async function createMember(displayName = 'Sam Tester'): Promise<Account> {
+  const email = createUniqueEmail();
+  const {token, api} = await signInThroughApi(email);
   const profile = await (await api.get('/profile')).json();
   await expect(await api.put('/profile', {data: {...profile, displayName}})).toBeOK();
   return {email, displayName, token, api};
