@@ -2,13 +2,35 @@
 
 import logging
 import time
+import traceback
 import uuid
+from typing import Any
 
+import psycopg
 from flask import Flask, Response, g, has_request_context, request
 
 logger = logging.getLogger("waywell.requests")
 
 LOG_FORMAT = "%(asctime)s %(levelname)s %(name)s [%(request_id)s] %(message)s"
+
+
+class RedactingFormatter(logging.Formatter):
+    """Omits exception messages: they quote values, such as a rejected row or an address."""
+
+    def formatException(self, exc_info: Any) -> str:  # noqa: N802
+        exceptions: list[BaseException] = []
+        exception = exc_info[1]
+        while exception is not None and exception not in exceptions:
+            exceptions.append(exception)
+            exception = exception.__cause__ or exception.__context__
+        return "\nCaused by ".join(map(format_redacted_exception, exceptions))
+
+
+def format_redacted_exception(exception: BaseException) -> str:
+    heading = f"{type(exception).__module__}.{type(exception).__qualname__}"
+    if isinstance(exception, psycopg.Error) and exception.diag.constraint_name:
+        heading += f" ({exception.diag.constraint_name})"
+    return f"{heading}\n{''.join(traceback.format_tb(exception.__traceback__))}".rstrip()
 
 
 def add_request_id(record: logging.LogRecord) -> bool:
@@ -22,7 +44,7 @@ def configure_logging(app: Flask, log_level: str) -> None:
     package_logger.propagate = False
     if not package_logger.handlers:
         handler = logging.StreamHandler()
-        handler.setFormatter(logging.Formatter(LOG_FORMAT))
+        handler.setFormatter(RedactingFormatter(LOG_FORMAT))
         handler.addFilter(add_request_id)
         package_logger.addHandler(handler)
     app.before_request(start_request)
