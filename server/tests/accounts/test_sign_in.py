@@ -8,9 +8,11 @@ from tests.accounts.database_dump import dump_database
 from tests.accounts.factories import create_user
 from tests.concurrency import send_concurrently
 from tests.smtp import find_free_port, set_mail_port
+from waywell.accounts import sign_in
 from waywell.accounts.models import SessionToken, SignInCode
 from waywell.accounts.sign_in import delete_expired_credentials
 from waywell.database import db, get_current_time
+from waywell.errors import UnavailableError
 from waywell.rate_limits import RateLimitCounter
 
 EMAIL = "ada@example.org"
@@ -194,6 +196,24 @@ def test_mail_failure_is_reported_and_does_not_use_up_the_address_limit(
     assert {(response.status_code, response.json["code"]) for response in responses} == {
         (503, "mail_unavailable")
     }
+
+
+def test_undelivered_code_is_deleted(client, settings, monkeypatch):
+    set_mail_port(settings, monkeypatch, find_free_port())
+
+    request_code(client)
+
+    assert count_rows(SignInCode) == 0
+
+
+def test_undelivered_code_that_was_guessed_at_counts_towards_the_limit(client, monkeypatch):
+    def guess_then_fail(*_arguments):
+        verify_code(client, "wrong")
+        raise UnavailableError("We could not send the e-mail.")
+
+    monkeypatch.setattr(sign_in, "send_mail", guess_then_fail)
+
+    assert [request_code(client).status_code for _ in range(6)] == [503] * 5 + [429]
 
 
 def test_clean_up_deletes_only_expired_rows(client, receive_code):

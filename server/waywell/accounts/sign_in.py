@@ -62,7 +62,7 @@ def request_code(email: str, client_address: str | None) -> None:
     try:
         send_mail(email, f"{code} is your Waywell code", build_code_message(code))
     except UnavailableError:
-        refund_rate_limit(EMAIL_LIMIT, email)
+        withdraw_code(email, code)
         db.session.commit()
         raise
 
@@ -78,6 +78,23 @@ def store_code(email: str, code: str) -> None:
         .values(email_digest=compute_digest("sign-in-email", email), **values)
         .on_conflict_do_update(index_elements=[SignInCode.email_digest], set_=values)
     )
+
+
+def withdraw_code(email: str, code: str) -> None:
+    """Delete an undelivered code and refund its request, unless it has been guessed at.
+
+    An unconditional refund would allow unlimited guesses while the SMTP server is failing.
+    """
+    attempt_count = db.session.scalar(
+        delete(SignInCode)
+        .where(
+            SignInCode.email_digest == compute_digest("sign-in-email", email),
+            SignInCode.code_digest == compute_digest("sign-in-code", email, code),
+        )
+        .returning(SignInCode.attempt_count)
+    )
+    if attempt_count == 0:
+        refund_rate_limit(EMAIL_LIMIT, email)
 
 
 def build_code_message(code: str) -> str:
