@@ -65,6 +65,8 @@ def take_down_event(event_id: int, moderator: User, reason: str) -> Event:
         new_status=EventStatus.REJECTED,
         reject_reason=reason,
     )
+    # The photo's URL has been public. Clean-up deletes the file once nothing refers to it.
+    event.photo, event.photo_description = None, None
     announce_decision(event, "was taken down", f"Reason: {reason}")
     return event
 
