@@ -30,7 +30,6 @@ from waywell.saved.registration import register_saved
 from waywell.schemas import MAX_ID
 from waywell.security_headers import add_security_headers
 from waywell.templating import configure_templates
-from waywell.tours.registration import register_tours
 from waywell.website.registration import register_website
 
 
@@ -86,7 +85,6 @@ def register_features(app: APIFlask) -> None:
     register_places(app)
     register_reviews(app)
     register_saved(app)
-    register_tours(app)
     register_website(app)
     register_jobs(app)
     register_live(app)

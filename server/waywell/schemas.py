@@ -16,6 +16,7 @@ from pydantic.alias_generators import to_camel
 
 MAX_ID = 2**63 - 1
 UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
+UNSTORABLE_TEXT_MESSAGE = "This text has a character that we cannot store."
 
 
 class Schema(BaseModel):
@@ -34,7 +35,7 @@ class Schema(BaseModel):
 
 def reject_unstorable_text(value: Any) -> Any:
     if isinstance(value, str) and UNSTORABLE_CHARACTERS.search(value):
-        raise ValueError("This text has a character that we cannot store.")
+        raise ValueError(UNSTORABLE_TEXT_MESSAGE)
     return value
 
 

@@ -1,0 +1,1 @@
+"""Tests that stop and kill real services under load."""

@@ -5,11 +5,12 @@ from io import BytesIO
 import av
 import numpy as np
 import pytest
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from tests.media.factories import build_image_file, list_stored_files
 from tests.places.factories import create_place
 from tests.tours.factories import build_video_file, create_tour
+from waywell.advisory_locks import LockKey, try_job_lock
 from waywell.database import db
 from waywell.errors import InvalidInputError
 from waywell.media.storage import get_file_path
@@ -182,8 +183,7 @@ def test_full_disk_does_not_count_as_an_attempt(monkeypatch):
 def test_second_process_leaves_the_queue_to_the_first():
     tour = queue_tour()
 
-    with db.engine.begin() as other_connection:
-        other_connection.execute(select(func.pg_advisory_xact_lock(processing.LOCK_KEY)))
+    with try_job_lock(LockKey.TOUR_QUEUE):
         process_pending_tours()
 
     db.session.refresh(tour)

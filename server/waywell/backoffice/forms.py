@@ -1,20 +1,20 @@
 """The base class and field types of the back office's forms."""
 
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from http import HTTPStatus
 from typing import Any, Self
 
 from flask import render_template, request
 from werkzeug.datastructures import CombinedMultiDict, FileStorage, MultiDict
-from wtforms import FileField, Form, IntegerField, StringField, TextAreaField
+from wtforms import FileField, Form, HiddenField, IntegerField, StringField, TextAreaField
 from wtforms.validators import DataRequired, Length, Optional, ValidationError
 from wtforms.widgets import HiddenInput
 
 from waywell.database import db
 from waywell.errors import NotFoundError, ServiceError
 from waywell.media.service import MAX_PHOTO_BYTES
-from waywell.schemas import UNSTORABLE_CHARACTERS
+from waywell.schemas import UNSTORABLE_CHARACTERS, UNSTORABLE_TEXT_MESSAGE
 
 
 class BackOfficeForm(Form):
@@ -68,7 +68,7 @@ def normalize_line_breaks(text: str | None) -> str | None:
 
 def reject_unstorable_text(_form: object, field: StringField) -> None:
     if UNSTORABLE_CHARACTERS.search(field.data or ""):
-        raise ValidationError("This text has a character that we cannot store.")
+        raise ValidationError(UNSTORABLE_TEXT_MESSAGE)
 
 
 def build_text_field(
@@ -127,3 +127,26 @@ class VersionedForm(BackOfficeForm):
     def set_version(self, version: int) -> None:
         """After a conflict has been shown, let the next save go through."""
         self.version.raw_data, self.version.data = None, version
+
+
+class DescriptionForm(BackOfficeForm):
+    """Edits the text alternative of a photo or a tour. A subclass declares `description`."""
+
+    description: StringField
+    expected_description = HiddenField(default="")
+
+    def save_edit(self, describe: Callable[[str, str], None]) -> bool:
+        """Call `describe(description, expected_description)` on a valid submission.
+
+        Return whether it was saved.
+        """
+        if self.validate_submission():
+            with self.collect_errors():
+                describe(str(self.description.data), str(self.expected_description.data))
+                return True
+        return False
+
+    def prefill(self, saved_description: str) -> None:
+        """A refused submission keeps its own text."""
+        if not self.errors:
+            self.description.data = saved_description

@@ -6,9 +6,10 @@ from tempfile import TemporaryDirectory
 from typing import IO
 
 from pydantic import TypeAdapter
-from sqlalchemy import Select, delete, func, select
+from sqlalchemy import Select, delete, select
 
 from waywell.accounts.models import User
+from waywell.advisory_locks import LockKey, try_job_lock
 from waywell.backoffice.models import PENDING_STATUSES, SpreadsheetUpload, UploadStatus
 from waywell.database import db, get_current_time
 from waywell.errors import ConflictError, InvalidInputError, NotFoundError
@@ -83,9 +84,8 @@ def discard_upload(upload_id: int) -> None:
 
 def process_uploads() -> None:
     """Process every waiting upload, unless another process is doing so. Commits each step."""
-    with db.engine.begin() as lock_connection:
-        lock_key = func.hashtext("process_uploads")
-        if not lock_connection.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
+    with try_job_lock(LockKey.SPREADSHEET_QUEUE) as is_acquired:
+        if not is_acquired:
             return
         expiry_time = get_current_time() - RETENTION_PERIOD
         db.session.execute(

@@ -1,0 +1,1 @@
+"""The GeoNames city list and its search."""

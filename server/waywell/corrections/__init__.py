@@ -1,0 +1,1 @@
+"""Members' suggestions about places, and their moderation queue."""

@@ -1,0 +1,1 @@
+"""Places, their criteria, search and editing."""

@@ -4,8 +4,9 @@ import errno
 import logging
 from functools import partial
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import delete, select, update
 
+from waywell.advisory_locks import LockKey, try_job_lock
 from waywell.database import db
 from waywell.media.models import Media, MediaKind
 from waywell.media.service import store_media
@@ -16,7 +17,6 @@ from waywell.tours.rendition import UnusableVideoError, write_rendition
 
 logger = logging.getLogger(__name__)
 
-LOCK_KEY = func.hashtext("process_pending_tours")
 # Bounds the retries of a file that crashes the worker.
 MAX_ATTEMPT_COUNT = 5
 INTERRUPTED_MESSAGE = "Processing stopped several times on this video. Export it again, then retry."
@@ -27,8 +27,8 @@ def process_pending_tours() -> None:
 
     PostgreSQL releases the lock of a killed process, so the next call resumes its tour.
     """
-    with db.engine.begin() as lock_connection:
-        if not lock_connection.scalar(select(func.pg_try_advisory_xact_lock(LOCK_KEY))):
+    with try_job_lock(LockKey.TOUR_QUEUE) as is_acquired:
+        if not is_acquired:
             return
         while tour := find_pending_tour():
             process_tour(tour)

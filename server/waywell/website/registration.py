@@ -7,7 +7,7 @@ from werkzeug import Response
 from waywell.website import error_pages, event_pages, formatting, news_pages, place_pages
 from waywell.website.links import build_directions_url, build_page_url
 
-blueprint = APIBlueprint("website", __name__, template_folder="templates", enable_openapi=False)
+blueprint = APIBlueprint("website", __name__, enable_openapi=False)
 blueprint.register_error_handler(Exception, error_pages.render_error_page)
 blueprint.add_app_template_global(build_page_url)
 blueprint.add_app_template_global(build_directions_url)

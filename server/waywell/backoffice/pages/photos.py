@@ -1,14 +1,15 @@
 """A place's photos and their descriptions."""
 
+from functools import partial
+
 from apiflask import APIBlueprint
 from flask import flash, redirect, url_for
 from flask.typing import ResponseReturnValue
-from wtforms import HiddenField
 
 from waywell.backoffice import place_media
 from waywell.backoffice.access import allow_upload, get_moderator
 from waywell.backoffice.forms import (
-    BackOfficeForm,
+    DescriptionForm,
     build_photo_field,
     build_text_field,
     render_form_page,
@@ -22,7 +23,7 @@ blueprint = APIBlueprint(
 )
 
 
-class PhotoDescriptionForm(BackOfficeForm):
+class PhotoDescriptionForm(DescriptionForm):
     description = build_text_field(
         "Description",
         300,
@@ -30,7 +31,6 @@ class PhotoDescriptionForm(BackOfficeForm):
         description="Screen readers say this for the photo. Mention steps, doors and space.",
         is_multiline=True,
     )
-    expected_description = HiddenField(default="")
 
 
 class PhotoUploadForm(PhotoDescriptionForm):
@@ -55,19 +55,11 @@ def list_photos(place_id: int) -> ResponseReturnValue:
 @blueprint.route("/<id:photo_id>", methods=["GET", "POST"])
 def edit_photo(place_id: int, photo_id: int) -> ResponseReturnValue:
     form = PhotoDescriptionForm.from_request()
-    if form.validate_submission():
-        with form.collect_errors():
-            place_media.describe_photo(
-                place_id,
-                photo_id,
-                str(form.description.data),
-                str(form.expected_description.data),
-                get_moderator(),
-            )
-            return redirect_to_photos(place_id, "Description saved.")
+    describe = partial(place_media.describe_photo, place_id, photo_id, author=get_moderator())
+    if form.save_edit(describe):
+        return redirect_to_photos(place_id, "Description saved.")
     photo = get_place_photo(place_id, photo_id)
-    if not form.errors:
-        form.description.data = photo.description
+    form.prefill(photo.description)
     return render_form_page("places/photo.html", form, place=get_place(place_id), photo=photo)
 
 

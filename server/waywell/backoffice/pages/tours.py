@@ -1,14 +1,15 @@
 """A place's 360° tour: upload, processing state and description."""
 
+from functools import partial
+
 from apiflask import APIBlueprint
 from flask import flash, redirect, url_for
 from flask.typing import ResponseReturnValue
-from wtforms import HiddenField
 
 from waywell.backoffice import place_media
 from waywell.backoffice.access import allow_upload, get_moderator
 from waywell.backoffice.forms import (
-    BackOfficeForm,
+    DescriptionForm,
     build_file_field,
     build_text_field,
     render_form_page,
@@ -23,7 +24,7 @@ blueprint = APIBlueprint(
 )
 
 
-class TourDescriptionForm(BackOfficeForm):
+class TourDescriptionForm(DescriptionForm):
     description = build_text_field(
         "Description",
         5000,
@@ -32,7 +33,6 @@ class TourDescriptionForm(BackOfficeForm):
         "the way in, the floor, the counter, the seats, the toilets.",
         is_multiline=True,
     )
-    expected_description = HiddenField(default="")
 
 
 class TourUploadForm(TourDescriptionForm):
@@ -65,19 +65,11 @@ def show_tours(place_id: int) -> ResponseReturnValue:
 @blueprint.route("/<id:tour_id>", methods=["GET", "POST"])
 def edit_tour(place_id: int, tour_id: int) -> ResponseReturnValue:
     form = TourDescriptionForm.from_request()
-    if form.validate_submission():
-        with form.collect_errors():
-            place_media.describe_tour(
-                place_id,
-                tour_id,
-                str(form.description.data),
-                str(form.expected_description.data),
-                get_moderator(),
-            )
-            return redirect_to_tours(place_id, "Description saved.")
+    describe = partial(place_media.describe_tour, place_id, tour_id, author=get_moderator())
+    if form.save_edit(describe):
+        return redirect_to_tours(place_id, "Description saved.")
     tour = get_tour(place_id, tour_id)
-    if not form.errors:
-        form.description.data = tour.description
+    form.prefill(tour.description)
     return render_form_page("places/tour.html", form, place=get_place(place_id), tour=tour)
 
 
