@@ -74,6 +74,35 @@ test('Near me searches around the position', async ({page, context}) => {
   await expect(page.getByRole('link', {name: 'The Linden Café'})).toBeVisible();
 });
 
+test('a search has the same order on the page and in the app', async ({page}) => {
+  await page.goto('/web?lat=45.764&lon=4.8357&criteria=wheelchair_access');
+  const expectedNames = await page
+    .getByRole('list', {name: 'Results'})
+    .getByRole('link')
+    .allInnerTexts();
+
+  // Tall enough for the app's list to render every card.
+  await page.setViewportSize({width: 390, height: 5000});
+  await page.goto(`${stack.previewUrl}/app.html?onboarded=true&position=45.764,4.8357`);
+  await page.getByRole('button', {name: 'Near me'}).click();
+  await page.getByRole('button', {name: 'My needs and filters'}).click();
+  await page.getByRole('checkbox', {name: 'Wheelchair access', exact: true}).click();
+  await page.getByRole('button', {name: 'Apply'}).click();
+
+  const readNamesFromTop = () =>
+    page
+      .getByRole('button', {name: /of 1 need met/})
+      .evaluateAll(cards =>
+        cards
+          .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+          .map(card => card.ariaLabel?.split(', ')[0]),
+      );
+  expect(expectedNames.length).toBeGreaterThan(10);
+  await expect
+    .poll(async () => (await readNamesFromTop()).slice(0, expectedNames.length))
+    .toEqual(expectedNames);
+});
+
 test('dragging the tour pans it', async ({page}) => {
   await openFirstLink(page, LINDEN_SEARCH_PATH, '/web/places/');
   const viewport = page.locator('.tour-viewport--draggable');
