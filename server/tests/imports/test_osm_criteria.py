@@ -25,6 +25,8 @@ def convert_tags(tag_text):
         ("wheelchair=yes|step_count=2", "wheelchair_access", "unknown"),
         ("wheelchair=yes|step_count=2|ramp=yes", "step_free_entrance", "unknown"),
         ("wheelchair=yes|step_count=2|ramp:wheelchair=yes", "wheelchair_access", "yes"),
+        ("wheelchair=yes|step_count=2;3", "wheelchair_access", "unknown"),
+        ("wheelchair=yes|step_count=0", "wheelchair_access", "yes"),
         ("wheelchair=no", "step_free_entrance", "unknown"),
         ("wheelchair:entrance_width=120", "wide_entrance", "unknown"),
         ("automatic_door=motion", "automatic_door", "yes"),
@@ -35,6 +37,8 @@ def convert_tags(tag_text):
         ("toilets:wheelchair=yes|wheelchair=no", "accessible_toilet", "unknown"),
         ("toilets:wheelchair=yes|toilets:access=private", "accessible_toilet", "no"),
         ("amenity=toilets|wheelchair=yes", "accessible_toilet", "yes"),
+        ("amenity=toilets|wheelchair=yes|step_count=2", "accessible_toilet", "unknown"),
+        ("amenity=toilets|wheelchair=yes|access=key", "accessible_toilet", "unknown"),
         ("changing_table=yes", "adult_changing_table", "unknown"),
         ("changing_table:adult=yes", "adult_changing_table", "yes"),
         ("amenity=parking|capacity:disabled=0", "accessible_parking", "no"),
@@ -85,6 +89,15 @@ def test_description_goes_into_the_note_and_sets_no_value():
 )
 def test_survey_date_comes_only_from_a_valid_check_date(tags, expected):
     assert convert_tags(f"wheelchair=yes|{tags}").statements[0].checked_at == expected
+
+
+@pytest.mark.parametrize(("amenity", "expected"), [("cafe", None), ("toilets", date(2024, 5, 6))])
+def test_check_of_the_wheelchair_tag_dates_only_a_public_toilet(amenity, expected):
+    record = convert_tags(
+        f"amenity={amenity}|toilets:wheelchair=yes|check_date:wheelchair=2024-05-06"
+    )
+    survey_dates = {statement.criterion_id: statement.checked_at for statement in record.statements}
+    assert survey_dates["accessible_toilet"] == expected
 
 
 def test_statement_keeps_the_raw_tags():

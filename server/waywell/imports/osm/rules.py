@@ -14,6 +14,7 @@ BRAILLE_KEY = "tactile_writing:braille"
 PARTLY_ACCESSIBLE = build_obstacle(
     "Partly accessible: there may be a step up to 7 cm, or areas you cannot reach"
 )
+UNRAMPED_STEPS = build_obstacle("Reported as accessible, but has steps and no ramp is recorded")
 REVOLVING_DOOR = build_obstacle("Revolving door")
 STAFF_OPEN_DOOR = build_obstacle("Staff open the door")
 INCOMPLETE_PAVING = build_obstacle("Incomplete or improvised")
@@ -36,9 +37,7 @@ def evaluate_wheelchair_access(tags: Tags) -> Finding | None:
         return PARTLY_ACCESSIBLE
     if value not in ACCESSIBLE:
         return None
-    if is_positive_integer(tags.get("step_count")) and tags.get("ramp:wheelchair") != "yes":
-        return build_obstacle("Reported as accessible, but has steps and no ramp is recorded")
-    return YES
+    return UNRAMPED_STEPS if has_unramped_steps(tags) else YES
 
 
 def evaluate_step_free_entrance(tags: Tags) -> Finding | None:
@@ -60,19 +59,21 @@ def evaluate_automatic_door(tags: Tags) -> Finding | None:
 
 def evaluate_accessible_toilet(tags: Tags) -> Finding | None:
     values = {tags.get("toilets:wheelchair")}
+    access_values = {tags.get("toilets:access")}
     if tags.get("amenity") == "toilets":
         values.add(tags.get("wheelchair"))
+        access_values.add(tags.get("access"))
     if "no" in values or has_no_toilet(tags):
         return NO
     if "limited" in values:
         return build_obstacle("May lack grab rails or an adapted basin")
-    if tags.get("centralkey", "no") != "no" or tags.get("toilets:access") == "key":
+    if tags.get("centralkey", "no") != "no" or "key" in access_values:
         return build_obstacle("Key needed")
     if values.isdisjoint(ACCESSIBLE):
         return None
     if tags.get("wheelchair") == "no":
         return build_obstacle("Adapted toilet listed, but the place is not wheelchair accessible")
-    return YES
+    return UNRAMPED_STEPS if has_unramped_steps(tags) else YES
 
 
 def evaluate_adult_changing_table(tags: Tags) -> Finding | None:
@@ -142,6 +143,12 @@ def evaluate_rest_seating(tags: Tags) -> Finding | None:
     if tags.get("indoor_seating") == "no":
         return build_obstacle("No seats indoors")
     return YES if "yes" in (tags.get("bench"), tags.get("indoor_seating")) else None
+
+
+def has_unramped_steps(tags: Tags) -> bool:
+    """A count that is not a number, such as `2;3` or `1-2`, still reports steps."""
+    has_steps = tags.get("step_count", "") not in ("", "0", "no", "none")
+    return has_steps and tags.get("ramp:wheelchair") != "yes"
 
 
 def has_no_toilet(tags: Tags) -> bool:

@@ -5,7 +5,7 @@ from datetime import date
 
 from waywell.database import get_current_time
 from waywell.imports.osm.categories import Tags
-from waywell.imports.osm.rules import RULES, Rule
+from waywell.imports.osm.rules import RULES, TOILET_KEYS, Rule
 from waywell.imports.records import (
     Finding,
     Statement,
@@ -70,7 +70,10 @@ def append_description(finding: Finding | None, description: str) -> Finding:
 
 
 def find_survey_date(rule: Rule, tags: Tags) -> date | None:
-    keys = (*(f"check_date:{key}" for key in rule.keys), "check_date")
+    # A check of a café's `wheelchair` tag says nothing about its toilet.
+    is_inner_toilet = rule.criterion_id == "accessible_toilet" and tags.get("amenity") != "toilets"
+    surveyed_keys = TOILET_KEYS if is_inner_toilet else rule.keys
+    keys = (*(f"check_date:{key}" for key in surveyed_keys), "check_date")
     return next(filter(None, (parse_survey_date(tags[key]) for key in keys if key in tags)), None)
 
 
