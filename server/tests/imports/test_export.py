@@ -97,3 +97,21 @@ def test_edit_stays_when_its_row_is_absent_from_the_next_export(files, exported_
     create_place(name="Aurora", city="Lyon")
     files.import_csv(*export_rows("Lyon"))
     assert get_fact(get_place(), "captions").value == "yes"
+
+
+def test_emptied_cell_withdraws_an_earlier_edit(files, exported_row):
+    files.import_csv(exported_row | {"captions": "yes"})
+    files.import_csv(exported_row | {"captions": ""})
+    assert export_rows()[0]["captions"] == ""
+
+
+def test_emptied_cell_leaves_the_value_of_another_source(files, exported_row):
+    files.import_csv(exported_row | {"air_conditioning": ""})
+    assert export_rows()[0]["air_conditioning"] == "yes"
+
+
+def test_edit_stays_when_its_column_is_absent_from_the_next_export(files, exported_row):
+    files.import_csv(exported_row | {"captions": "yes"})
+    del exported_row["captions"]
+    files.import_csv(exported_row)
+    assert export_rows()[0]["captions"] == "yes"

@@ -118,6 +118,8 @@ class RecordStream:
     source: FactSource
     items: Iterator[ReaderItem]
     ignored_columns: list[str] = field(default_factory=list)
+    # The criteria that a spreadsheet has a value column for.
+    criterion_ids: list[str] = field(default_factory=list)
 
 
 def clean_text(text: str | None) -> str | None:

@@ -38,6 +38,7 @@ KEEP_EDITED_POSITION = f"""
     {{0}} = CASE WHEN {build_distance("place", "staged")} > 1
                  THEN staged.{{0}} ELSE previous.{{0}} END
 """
+# Emptying a criterion's cells withdraws the earlier edit, so that a wrong "yes" can be undone.
 KEEP_EDITED_STATEMENTS = f"""
     SELECT DISTINCT ON (statement ->> 'criterion_id') statement
     FROM (
@@ -51,7 +52,11 @@ KEEP_EDITED_STATEMENTS = f"""
               AND {CLEAN_TEXT.format("fact.note")} = coalesce(statement ->> 'note', '')
         )
         UNION ALL
-        SELECT jsonb_array_elements(previous.statements), false
+        SELECT earlier, false FROM jsonb_array_elements(previous.statements) AS earlier
+        WHERE earlier ->> 'criterion_id' <> ALL (CAST(:criterion_ids AS text[]))
+           OR staged.statements @> jsonb_build_array(
+                  jsonb_build_object('criterion_id', earlier -> 'criterion_id')
+              )
     ) AS candidate
     ORDER BY statement ->> 'criterion_id', is_edited DESC
 """
@@ -68,17 +73,24 @@ KEEP_EDITED_CELLS = f"""
 """
 DELETE_UNEDITED_ROWS = f"""
     WITH deleted AS (
-        DELETE FROM staged_record
+        DELETE FROM staged_record AS staged
         WHERE exported_place_id IS NOT NULL
           AND num_nonnulls({join_columns()}) = 0 AND statements = '[]'
+          AND NOT EXISTS (
+              SELECT FROM source_record
+              WHERE namespace = :namespace AND source_id = staged.source_id
+          )
         RETURNING 1
     )
     SELECT count(*) FROM deleted
 """
 
 
-def reduce_exported_rows(run: ImportRun) -> int:
-    """Return the number of exported rows without an edit, which leave `staged_record`."""
+def reduce_exported_rows(run: ImportRun, criterion_ids: list[str]) -> int:
+    """Return the number of exported rows without an edit, which leave `staged_record`.
+
+    `criterion_ids` are the criteria that the file has a value column for.
+    """
     run.execute(CLEAR_FOREIGN_IDS)
-    run.execute(KEEP_EDITED_CELLS)
+    run.execute(KEEP_EDITED_CELLS, criterion_ids=criterion_ids)
     return int(run.execute(DELETE_UNEDITED_ROWS).scalar_one())

@@ -69,7 +69,7 @@ def run_pipeline(
 
         stage_records(run, stream.items, summary, lambda n: report_progress(Stage.READING, n))
         report_progress(Stage.MATCHING, None)
-        summary.unchanged_count = reduce_exported_rows(run)
+        summary.unchanged_count = reduce_exported_rows(run, stream.criterion_ids)
         compare_records(run, summary)
         if summary.exceeds_removal_limit and not (force or dry_run):
             raise RemovalLimitError(summary)

@@ -28,8 +28,9 @@ class ImportRun:
     source: FactSource
     started_at: datetime
 
-    def execute(self, statement: str) -> Result[Any]:
-        return db.session.execute(text(statement), vars(self) | {"source": self.source.value})
+    def execute(self, statement: str, **parameters: object) -> Result[Any]:
+        parameters |= vars(self) | {"source": self.source.value}
+        return db.session.execute(text(statement), parameters)
 
     def count_rows(self, relation: str) -> int:
         return int(self.execute(f"SELECT count(*) FROM {relation}").scalar_one())

@@ -49,6 +49,7 @@ def read_spreadsheet(table: Table) -> RecordStream:
             for index, heading in enumerate(table.header)
             if heading.strip() and index not in converter.indexes.values()
         ],
+        criterion_ids=[column for column in converter.indexes if column in NOTE_COLUMNS],
     )
 
 
