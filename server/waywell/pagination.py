@@ -6,7 +6,10 @@ from typing import Annotated, TypeVar
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
+from sqlalchemy import Select
+from sqlalchemy.orm import InstrumentedAttribute
 
+from waywell.database import db
 from waywell.errors import InvalidInputError
 from waywell.schemas import MAX_ID, Schema
 
@@ -14,6 +17,7 @@ Row = TypeVar("Row")
 SortKey = TypeVar("SortKey")
 
 CursorId = Annotated[int, Field(ge=0, le=MAX_ID)]
+ID_CURSOR = TypeAdapter(tuple[CursorId])
 
 
 class PageQuery(Schema):
@@ -38,3 +42,19 @@ def split_page(
     if len(rows) <= limit:
         return page, None
     return page, urlsafe_b64encode(to_json(get_sort_key(page[-1]))).decode()
+
+
+def fetch_page_by_id(
+    statement: Select[Row],
+    id_column: InstrumentedAttribute[int],
+    query: PageQuery,
+    *,
+    descending: bool = False,
+) -> tuple[list[Row], str | None]:
+    """Return one page of `statement`'s models and the next cursor."""
+    if query.cursor:
+        (last_id,) = decode_cursor(query.cursor, ID_CURSOR)
+        statement = statement.where(id_column < last_id if descending else id_column > last_id)
+    statement = statement.order_by(id_column.desc() if descending else id_column)
+    rows = db.session.scalars(statement.limit(query.limit + 1)).all()
+    return split_page(rows, query.limit, lambda row: (getattr(row, id_column.key),))

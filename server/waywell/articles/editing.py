@@ -9,8 +9,7 @@ from waywell.articles.models import Article
 from waywell.articles.service import NOT_FOUND_MESSAGE
 from waywell.database import db, get_current_time
 from waywell.errors import ConflictError, InvalidInputError, NotFoundError
-from waywell.id_pagination import fetch_page_by_id
-from waywell.pagination import PageQuery
+from waywell.pagination import PageQuery, fetch_page_by_id
 
 MAX_TITLE_LENGTH = 120
 MAX_BODY_LENGTH = 20_000

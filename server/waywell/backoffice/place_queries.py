@@ -5,7 +5,6 @@ from enum import StrEnum
 from sqlalchemy import Select, func, select
 
 from waywell.database import db
-from waywell.errors import NotFoundError
 from waywell.places.models import Place, PlaceCriterion, PlaceStatus
 from waywell.text import normalize_text
 from waywell.tours.models import Tour, TourStatus
@@ -19,13 +18,6 @@ class PlaceFilter(StrEnum):
     CERTIFIED = "certified"
     CLOSED = "closed"
     UNLISTED = "unlisted"
-
-
-def get_place(place_id: int) -> Place:
-    place = db.session.get(Place, place_id)
-    if place is None:
-        raise NotFoundError("We could not find that place.")
-    return place
 
 
 def get_facts(place_id: int) -> dict[str, PlaceCriterion]:

@@ -15,16 +15,12 @@ from waywell.corrections.schemas import (
 from waywell.corrections.service import publish_correction_change
 from waywell.database import db
 from waywell.errors import ConflictError, InvalidInputError
-from waywell.id_pagination import fetch_page_by_id
-from waywell.imports.pipeline.sql import SAME_PLACE_METERS
 from waywell.moderation.decisions import record_decision
-from waywell.pagination import PageQuery
+from waywell.pagination import PageQuery, fetch_page_by_id
 from waywell.places import editing
 from waywell.places.criteria import CriterionValue
+from waywell.places.duplicates import reject_duplicate_place
 from waywell.places.models import FactSource, Place
-from waywell.places.ranking import rank_places
-from waywell.places.schemas import PlaceQuery
-from waywell.text import normalize_text
 
 
 def list_pending_corrections(query: PageQuery) -> PendingCorrectionPage:
@@ -125,21 +121,5 @@ def create_suggested_place(
         address=correction.address,
         city=correction.city,
     )
-    if is_already_listed(details):
-        raise ConflictError(
-            f"“{details.name}” is already listed at this position.", code="duplicate_place"
-        )
+    reject_duplicate_place(details)
     return editing.create_place(details, author=moderator, source=FactSource.MEMBER)
-
-
-def is_already_listed(details: editing.PlaceDetails) -> bool:
-    """Whether a listed place matches `details` by the rule that imports use."""
-    normalized_name = normalize_text(details.name)
-    query = PlaceQuery(
-        lat=details.lat, lon=details.lon, radius=SAME_PLACE_METERS / 1000, category=details.category
-    )
-    ranks = rank_places(query, normalized_name.split(), after=None, limit=query.limit)
-    names = db.session.scalars(
-        select(Place.name).where(Place.id.in_([rank.place_id for rank in ranks]))
-    )
-    return normalized_name in map(normalize_text, names)

@@ -14,12 +14,12 @@ from waywell.corrections.schemas import (
     ValueSuggestion,
 )
 from waywell.database import db
-from waywell.errors import ConflictError, InvalidInputError, NotFoundError
-from waywell.id_pagination import fetch_page_by_id
+from waywell.errors import ConflictError, InvalidInputError
 from waywell.live.publish import MODERATORS_ROOM, Topic, get_user_room, publish_update
-from waywell.pagination import PageQuery
+from waywell.pagination import PageQuery, fetch_page_by_id
 from waywell.places.criteria import CriterionValue
-from waywell.places.models import Place, PlaceStatus
+from waywell.places.lookup import get_place
+from waywell.places.models import PlaceStatus
 from waywell.rate_limits import build_daily_limit, consume_rate_limit
 
 CORRECTION_LIMIT = build_daily_limit("suggestions")
@@ -68,10 +68,7 @@ def suggest_place(author: User, suggestion: PlaceSuggestion) -> Correction:
 
 
 def check_listed(place_id: int) -> None:
-    place = db.session.get(Place, place_id)
-    if place is None:
-        raise NotFoundError("We could not find that place.")
-    if place.status != PlaceStatus.LISTED:
+    if get_place(place_id).status != PlaceStatus.LISTED:
         raise ConflictError("This place is no longer listed.")
 
 

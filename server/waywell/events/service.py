@@ -13,8 +13,7 @@ from waywell.errors import InvalidInputError, NotFoundError
 from waywell.events.models import Event, EventStatus
 from waywell.events.schemas import EventDetail, EventDetailPage, EventPage, EventQuery, EventSummary
 from waywell.geography import build_circle_condition
-from waywell.id_pagination import fetch_page_by_id
-from waywell.pagination import CursorId, PageQuery, decode_cursor, split_page
+from waywell.pagination import CursorId, PageQuery, decode_cursor, fetch_page_by_id, split_page
 from waywell.places.models import Place
 
 SEARCH_RADIUS_METERS = 30_000

@@ -6,11 +6,10 @@ from waywell.accounts.models import User
 from waywell.events.models import Event, EventStatus
 from waywell.events.proposals import publish_event_change
 from waywell.events.service import select_events
-from waywell.id_pagination import fetch_page_by_id
 from waywell.jobs.outgoing_mail import queue_mail
 from waywell.moderation.decisions import record_decision
 from waywell.moderation.schemas import PendingEvent, PendingEventPage
-from waywell.pagination import PageQuery
+from waywell.pagination import PageQuery, fetch_page_by_id
 
 
 def list_pending_events(query: PageQuery) -> PendingEventPage:

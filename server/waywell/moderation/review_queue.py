@@ -5,11 +5,10 @@ from sqlalchemy.orm import joinedload
 
 from waywell.accounts.models import User
 from waywell.database import db
-from waywell.id_pagination import fetch_page_by_id
 from waywell.live.publish import MODERATORS_ROOM, Topic, publish_update
 from waywell.moderation.decisions import record_decision
 from waywell.moderation.schemas import QueuedReview, ReportedReview, ReportedReviewPage
-from waywell.pagination import PageQuery
+from waywell.pagination import PageQuery, fetch_page_by_id
 from waywell.reviews.models import Review, ReviewReport, ReviewStatus
 from waywell.reviews.service import handle_review_change
 from waywell.reviews.target_names import get_target_names

@@ -15,6 +15,7 @@ from waywell.errors import ConflictError, InvalidInputError, NotFoundError
 from waywell.places.criteria import CriterionValue
 from waywell.places.derived import refresh_criteria_masks, refresh_derived_columns
 from waywell.places.history import ChangeKind, PlaceModeration, record_change
+from waywell.places.lookup import NOT_FOUND_MESSAGE
 from waywell.places.models import Category, FactSource, Place, PlaceCriterion, PlaceStatus
 
 POSITION_FIELD_NAMES = {"lat", "lon"}
@@ -53,7 +54,7 @@ def lock_place(place_id: int, expected_version: int | None = None) -> Place:
         Place, place_id, with_for_update={"key_share": True}, populate_existing=True
     )
     if place is None:
-        raise NotFoundError("We could not find that place.")
+        raise NotFoundError(NOT_FOUND_MESSAGE)
     if expected_version is not None and place.version != expected_version:
         raise StalePlaceError("Someone else changed this place while you had it open.")
     return place

@@ -7,7 +7,6 @@ from sqlalchemy.orm import joinedload
 from waywell.accounts.models import User
 from waywell.database import db, get_current_time
 from waywell.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
-from waywell.id_pagination import fetch_page_by_id
 from waywell.live.publish import (
     MODERATORS_ROOM,
     Topic,
@@ -15,7 +14,7 @@ from waywell.live.publish import (
     get_user_room,
     publish_update,
 )
-from waywell.pagination import PageQuery
+from waywell.pagination import PageQuery, fetch_page_by_id
 from waywell.rate_limits import build_daily_limit, consume_rate_limit
 from waywell.reviews.models import Review, ReviewReport, ReviewStatus
 from waywell.reviews.schemas import (

@@ -7,7 +7,7 @@ from waywell.accounts.models import User
 from waywell.database import db
 from waywell.errors import InvalidInputError
 from waywell.events.service import get_event_details
-from waywell.id_pagination import fetch_page_by_id
+from waywell.pagination import fetch_page_by_id
 from waywell.places.detail import get_place_details
 from waywell.reviews.target_names import require_public_target
 from waywell.saved.models import SavedItem

@@ -14,9 +14,9 @@ from waywell.backoffice.forms import (
     build_text_field,
     render_form_page,
 )
-from waywell.backoffice.place_queries import get_place
 from waywell.media.place_photos import get_place_photo, list_place_photos, set_cover_photo
 from waywell.media.service import MAX_PHOTO_BYTES
+from waywell.places.lookup import get_place
 
 blueprint = APIBlueprint(
     "photos", __name__, url_prefix="/places/<id:place_id>/photos", enable_openapi=False

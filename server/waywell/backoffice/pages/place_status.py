@@ -8,9 +8,10 @@ from wtforms.validators import DataRequired
 
 from waywell.backoffice.access import get_moderator
 from waywell.backoffice.forms import VersionedForm, render_form_page
-from waywell.backoffice.place_queries import get_facts, get_place
+from waywell.backoffice.place_queries import get_facts
 from waywell.errors import InvalidInputError
 from waywell.places import editing
+from waywell.places.lookup import get_place
 
 blueprint = APIBlueprint(
     "place_status", __name__, url_prefix="/places/<id:place_id>", enable_openapi=False

@@ -13,11 +13,11 @@ from waywell.backoffice.place_forms import (
     read_criteria_values,
     read_detail_values,
 )
-from waywell.backoffice.place_queries import PlaceFilter, get_facts, get_place, select_places
-from waywell.corrections.queue import is_already_listed
-from waywell.errors import ConflictError
+from waywell.backoffice.place_queries import PlaceFilter, get_facts, select_places
 from waywell.places import editing
+from waywell.places.duplicates import reject_duplicate_place
 from waywell.places.history import select_changes
+from waywell.places.lookup import get_place
 
 blueprint = APIBlueprint("places", __name__, url_prefix="/places", enable_openapi=False)
 
@@ -40,8 +40,7 @@ def create_place() -> ResponseReturnValue:
     if form.validate_submission():
         with form.collect_errors():
             details = editing.PlaceDetails(**form.get_details())
-            if is_already_listed(details):
-                raise ConflictError(f"“{details.name}” is already listed at this position.")
+            reject_duplicate_place(details)
             place = editing.create_place(details, author=get_moderator())
             flash("Place added. Now record which needs it meets.")
             return redirect(url_for(".edit_criteria", place_id=place.id))

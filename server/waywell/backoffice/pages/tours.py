@@ -14,8 +14,8 @@ from waywell.backoffice.forms import (
     build_text_field,
     render_form_page,
 )
-from waywell.backoffice.place_queries import get_place
 from waywell.media.service import MAX_VIDEO_BYTES
+from waywell.places.lookup import get_place
 from waywell.tours.models import TourStatus
 from waywell.tours.service import get_tour, list_tours
 

@@ -1,12 +1,12 @@
 """Records what the sources would change on certified places, for a moderator to judge."""
 
 from waywell.imports.pipeline.sql import (
-    SAME_PLACE_METERS,
     TEXT_COLUMNS,
     ImportRun,
     build_distance,
     join_columns,
 )
+from waywell.places.duplicates import SAME_PLACE_METERS
 
 POSITION_SUBJECT = "position"
 

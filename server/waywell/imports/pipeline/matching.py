@@ -5,7 +5,8 @@ from sqlalchemy import exists, select
 from waywell.bulk_copy import copy_rows
 from waywell.database import db
 from waywell.imports.models import SourceRecord
-from waywell.imports.pipeline.sql import SAME_PLACE_METERS, ImportRun, build_distance
+from waywell.imports.pipeline.sql import ImportRun, build_distance
+from waywell.places.duplicates import SAME_PLACE_METERS
 from waywell.places.history import PlaceModeration
 from waywell.places.models import Place
 from waywell.text import normalize_text

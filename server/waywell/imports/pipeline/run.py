@@ -3,8 +3,9 @@
 from collections.abc import Callable
 from enum import StrEnum
 
-from sqlalchemy import func, select, text
+from sqlalchemy import select, text
 
+from waywell.advisory_locks import LockKey, try_lock, wait_for_lock
 from waywell.database import db, get_current_time
 from waywell.errors import ConflictError
 from waywell.imports.attributions import build_namespace
@@ -21,7 +22,6 @@ from waywell.imports.records import ImportFileError, RecordStream
 from waywell.imports.summary import ImportSummary, RemovalLimitError
 from waywell.places.models import FactSource
 
-IMPORT_LOCK_KEY = 7_000_001
 TRANSACTION_SETTINGS = {
     "statement_timeout": "0",
     "work_mem": "128MB",
@@ -93,11 +93,11 @@ def run_pipeline(
 
 def wait_for_other_imports() -> None:
     """Take the import lock for this transaction, where `run_pipeline` alone would refuse."""
-    db.session.execute(select(func.pg_advisory_xact_lock(IMPORT_LOCK_KEY)))
+    wait_for_lock(db.session.connection(), LockKey.IMPORT)
 
 
 def prepare_transaction() -> None:
-    if not db.session.scalar(select(func.pg_try_advisory_xact_lock(IMPORT_LOCK_KEY))):
+    if not try_lock(db.session.connection(), LockKey.IMPORT):
         raise ConflictError("Another import is running. Try again when it has finished.")
     for name, value in TRANSACTION_SETTINGS.items():
         db.session.execute(text(f"SET LOCAL {name} = '{value}'"))

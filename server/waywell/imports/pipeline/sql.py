@@ -16,7 +16,6 @@ DETAIL_COLUMNS = (
 )
 TEXT_COLUMNS = tuple(column for column in DETAIL_COLUMNS if column not in ("lat", "lon"))
 MODERATED_SOURCE_LIST = ", ".join(f"'{source}'" for source in MODERATED_SOURCES)
-SAME_PLACE_METERS = 50
 
 
 @dataclass(frozen=True)
