@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {useIsTabScreen} from '@/hooks/useBottomInset';
+import {useLayout} from '@/hooks/useLayout';
 
 import {BackButton} from './BackButton';
 import {ScreenTitle} from './ScreenTitle';
@@ -19,6 +20,9 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({title, actions, isModal, width = 'reading'}: ScreenHeaderProps) {
   const isTabScreen = useIsTabScreen();
+  const {isCramped} = useLayout();
+  // The header does not scroll, so a title of three enlarged lines would crowd out the content.
+  const stackTitleVariant = isCramped ? 'action' : 'title';
   return (
     <View
       className={clsx(
@@ -28,7 +32,9 @@ export function ScreenHeader({title, actions, isModal, width = 'reading'}: Scree
       )}>
       {!isTabScreen && <BackButton isModal={isModal} />}
       <View className="flex-1">
-        {title && <ScreenTitle variant={isTabScreen ? 'display' : 'title'}>{title}</ScreenTitle>}
+        {title && (
+          <ScreenTitle variant={isTabScreen ? 'display' : stackTitleVariant}>{title}</ScreenTitle>
+        )}
       </View>
       {actions}
     </View>

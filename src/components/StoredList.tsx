@@ -1,15 +1,25 @@
 import {FlashList, type FlashListProps} from '@shopify/flash-list';
+import clsx from 'clsx';
 import {View} from 'react-native';
 
 import {useBottomInset} from '@/hooks/useBottomInset';
 
 import {Divider} from './Divider';
 
-/** A one-column list of items that are all on the device. */
-export function StoredList<Item>(props: FlashListProps<Item>) {
+interface StoredListProps<Item> extends FlashListProps<Item> {
+  /** `page` suits a grid; `reading` suits one column. */
+  width?: 'reading' | 'page';
+}
+
+/** A list of items that are all on the device. */
+export function StoredList<Item>({width = 'reading', ...props}: StoredListProps<Item>) {
   const bottomInset = useBottomInset();
   return (
-    <View className="w-full max-w-reading flex-1 self-center">
+    <View
+      className={clsx(
+        'w-full flex-1 self-center',
+        width === 'page' ? 'max-w-page' : 'max-w-reading',
+      )}>
       <FlashList
         ItemSeparatorComponent={Divider}
         maintainVisibleContentPosition={{disabled: true}}

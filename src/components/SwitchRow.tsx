@@ -19,7 +19,11 @@ export function SwitchRow({onChange, ...props}: SwitchRowProps) {
             'w-[52px] rounded-full p-[3px]',
             props.isChecked ? 'items-end bg-primary' : 'items-start bg-outline',
           )}>
-          <View className="size-[26px] items-center justify-center rounded-full bg-on-primary">
+          <View
+            className={clsx(
+              'size-[26px] items-center justify-center rounded-full',
+              props.isChecked ? 'bg-on-primary' : 'bg-raised',
+            )}>
             {props.isChecked && <Icon name="check" size={18} color="primary" />}
           </View>
         </View>

@@ -5,10 +5,13 @@ import {View} from 'react-native';
 import type {CitySummary} from '@/api/generated';
 import {chosenCityAtom} from '@/atoms/locationAtoms';
 import {Button} from '@/components/Button';
+import {Illustration} from '@/components/Illustration';
 import {Notice} from '@/components/Notice';
+import {Text} from '@/components/Text';
 import {CityRow} from '@/components/cities/CityRow';
 import {CitySearch} from '@/components/cities/CitySearch';
 import {type LocationFailure, useDevice} from '@/device';
+import {useLayout} from '@/hooks/useLayout';
 import {useOriginActions} from '@/hooks/useSearchOrigin';
 
 const FAILURE_MESSAGES: Record<LocationFailure, string> = {
@@ -26,6 +29,7 @@ export interface CityPromptProps {
 
 export function CityPrompt({failure: initialFailure = null, onChosen}: CityPromptProps) {
   const {links} = useDevice();
+  const {isCramped} = useLayout();
   const {chooseCity, chooseDevicePosition} = useOriginActions();
   const lastCity = useAtomValue(chosenCityAtom);
   const [failure, setFailure] = useState(initialFailure);
@@ -72,6 +76,12 @@ export function CityPrompt({failure: initialFailure = null, onChosen}: CityPromp
           isLoading={isLocating}
           onPress={locateDevice}
         />
+        <View className="items-center gap-3 px-5 pt-8">
+          {!isCramped && <Illustration name="city" size={64} />}
+          <Text color="secondary" className="text-center">
+            Going somewhere? Type its name to see places and events there before you travel.
+          </Text>
+        </View>
       </View>
     </CitySearch>
   );

@@ -1,13 +1,25 @@
 import type {CriterionGroup} from '@/api/generated';
 import type {IconName} from '@/components/Icon';
 
+export interface GroupAppearance {
+  id: CriterionGroup;
+  label: string;
+  icon: IconName;
+  tileClassName: string;
+}
+
 /** In display order. */
-export const CRITERION_GROUPS: {id: CriterionGroup; label: string}[] = [
-  {id: 'mobility', label: 'Mobility'},
-  {id: 'hearing', label: 'Hearing'},
-  {id: 'sight', label: 'Sight'},
-  {id: 'cognitive', label: 'Cognitive and mental'},
-  {id: 'invisible', label: 'Invisible conditions'},
+export const CRITERION_GROUPS: GroupAppearance[] = [
+  {id: 'mobility', label: 'Mobility', icon: 'human-cane', tileClassName: 'bg-tile-blue'},
+  {id: 'hearing', label: 'Hearing', icon: 'ear-hearing', tileClassName: 'bg-tile-orange'},
+  {id: 'sight', label: 'Sight', icon: 'eye-outline', tileClassName: 'bg-tile-purple'},
+  {
+    id: 'cognitive',
+    label: 'Cognitive and mental',
+    icon: 'head-heart-outline',
+    tileClassName: 'bg-tile-pink',
+  },
+  {id: 'invisible', label: 'Invisible conditions', icon: 'flower', tileClassName: 'bg-tile-green'},
 ];
 
 const CRITERION_ICONS: Record<string, IconName> = {

@@ -11,7 +11,7 @@ interface FormSectionProps {
 
 export function FormSection({title, hint, children}: FormSectionProps) {
   return (
-    <View className="gap-5 px-5 py-6">
+    <View className="gap-5 px-5 pb-6 pt-4">
       <View className="gap-1">
         <Text variant="title">{title}</Text>
         {hint && <Text variant="small">{hint}</Text>}

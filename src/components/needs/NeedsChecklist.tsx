@@ -42,7 +42,7 @@ export function NeedsChecklist({
       {CRITERION_GROUPS.map((group, index) => (
         <NeedsGroup
           key={group.id}
-          title={group.label}
+          group={group}
           criteria={criteria.filter(criterion => criterion.group === group.id)}
           selectedIds={selectedIds}
           isInitiallyExpanded={index === 0 && !isCompact}

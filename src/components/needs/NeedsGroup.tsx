@@ -1,9 +1,10 @@
+import clsx from 'clsx';
 import {useState} from 'react';
 import {View} from 'react-native';
 
 import type {CriterionSummary} from '@/api/generated';
 import {useLayout} from '@/hooks/useLayout';
-import {getCriterionIcon} from '@/utils/criteria';
+import {type GroupAppearance, getCriterionIcon} from '@/utils/criteria';
 
 import {Badge} from '../Badge';
 import {CheckboxRow} from '../CheckboxRow';
@@ -12,7 +13,7 @@ import {Pressable} from '../Pressable';
 import {Text} from '../Text';
 
 interface NeedsGroupProps {
-  title: string;
+  group: GroupAppearance;
   criteria: CriterionSummary[];
   selectedIds: string[];
   isInitiallyExpanded: boolean;
@@ -21,7 +22,7 @@ interface NeedsGroupProps {
 }
 
 export function NeedsGroup({
-  title,
+  group: {label: title, icon, tileClassName},
   criteria,
   selectedIds,
   isInitiallyExpanded,
@@ -40,7 +41,12 @@ export function NeedsGroup({
         label={selectionLabel ? `${title}, ${selectionLabel}` : title}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
-        className="min-h-14 flex-row items-center gap-3 py-2 pr-1.5">
+        className="min-h-16 flex-row items-center gap-3 py-2 pr-1.5">
+        {!isCramped && (
+          <View className={clsx('size-10 items-center justify-center rounded-xl', tileClassName)}>
+            <Icon name={icon} />
+          </View>
+        )}
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
           <Text variant="strong" className="shrink">
             {title}
@@ -50,7 +56,7 @@ export function NeedsGroup({
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
       </Pressable>
       {isExpanded && (
-        <View className="pb-3">
+        <View className={clsx('pb-3', !isCramped && 'pl-2')}>
           {criteria.map(criterion => (
             <CheckboxRow
               key={criterion.id}

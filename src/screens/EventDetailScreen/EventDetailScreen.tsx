@@ -9,17 +9,19 @@ import {Screen} from '@/components/Screen';
 import {ScrollContent} from '@/components/ScrollContent';
 import {SectionBand} from '@/components/SectionBand';
 import {ShareButton} from '@/components/ShareButton';
+import {TwoPaneContent} from '@/components/TwoPaneContent';
 import {ReviewsSection} from '@/components/reviews/ReviewsSection';
 import {useLayout} from '@/hooks/useLayout';
 import type {RootScreenProps} from '@/navigation/routes';
 import {useSavedDetail} from '@/offline/useSavedDetail';
 
 import {EventActions} from './EventActions';
+import {EventDescription} from './EventDescription';
 import {EventOverview} from './EventOverview';
 
 export function EventDetailScreen({route}: RootScreenProps<'EventDetail'>) {
   const {eventId} = route.params;
-  const {isCramped} = useLayout();
+  const {isWide, isCramped} = useLayout();
   const query = useQuery({
     ...createEventDetailQuery(useApiClient(), eventId),
     ...useSavedDetail('event', eventId),
@@ -40,10 +42,12 @@ export function EventDetailScreen({route}: RootScreenProps<'EventDetail'>) {
   const target = {targetType: 'event', targetId: eventId} as const;
   const isPublic = event.status === 'approved';
   const actions = isPublic && <EventActions event={event} />;
+  // Large text would make a fixed bar cover a third of the screen.
+  const hasBottomBar = !isWide && !isCramped;
   return (
     <Screen
-      // Large text would make a fixed bar cover a third of the screen.
-      footer={!isCramped && actions}
+      width="page"
+      footer={hasBottomBar && actions}
       actions={
         isPublic && (
           <>
@@ -52,21 +56,26 @@ export function EventDetailScreen({route}: RootScreenProps<'EventDetail'>) {
           </>
         )
       }>
-      <ScrollContent>
-        <OfflineBanner
-          fetchedAt={query.dataUpdatedAt}
-          isStale={query.isError}
-          onRetry={query.refetch}
-          className="mx-5 mb-3"
-        />
-        <EventOverview event={event} actions={isCramped && actions} />
+      <TwoPaneContent
+        overview={
+          <>
+            <OfflineBanner
+              fetchedAt={query.dataUpdatedAt}
+              isStale={query.isError}
+              onRetry={query.refetch}
+              className="mx-5 mb-3"
+            />
+            <EventOverview event={event} actions={!hasBottomBar && actions} />
+          </>
+        }>
+        <EventDescription event={event} />
         {isPublic && (
           <>
             <SectionBand />
             <ReviewsSection {...target} targetName={event.title} />
           </>
         )}
-      </ScrollContent>
+      </TwoPaneContent>
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ import {HeroButton} from './HeroButton';
 export function HomeHero() {
   const navigation = useNavigation();
   const {left, right} = useSafeAreaInsets();
-  const {isWide} = useLayout();
+  const {isWide, isCramped} = useLayout();
   const {origin, isLocating} = useSearchOrigin();
   const {criteriaIds} = useAtomValue(filtersAtom);
   const cityPrompt = useCityPrompt();
@@ -63,7 +63,7 @@ export function HomeHero() {
             )}>
             <Icon name="magnify" color="link" />
             <Text color="secondary" className="flex-1">
-              Café, museum, pharmacy…
+              {isCramped ? 'Search' : 'Café, museum, pharmacy…'}
             </Text>
           </Pressable>
           <View className="flex-row flex-wrap content-stretch gap-2">

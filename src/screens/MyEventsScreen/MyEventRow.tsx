@@ -23,32 +23,30 @@ export function MyEventRow({event}: {event: EventDetail}) {
   const action = getAction(event);
 
   return (
-    <View className="pb-4 pt-1.5">
-      <EventCard event={event} isCompact />
-      <View className="gap-2 px-5">
-        <View className="flex-row flex-wrap items-center justify-between gap-2">
-          <View>
-            <DecisionStatusBadge status={event.status} />
-          </View>
-          {action && (
-            <Button
-              label={action.label}
-              accessibleLabel={`${action.label}: ${event.title}`}
-              icon={action.icon}
-              variant="secondary"
-              size="compact"
-              onPress={() => openProposalForm(action.params)}
-            />
-          )}
-        </View>
-        {event.rejectReason && (
-          <Notice
-            tone="neutral"
-            icon="message-text-outline"
-            message={`Reason: ${event.rejectReason}`}
-          />
-        )}
+    <View className="pb-2 pt-4">
+      <View className="px-5">
+        <DecisionStatusBadge status={event.status} />
       </View>
+      <EventCard event={event} isCompact />
+      {event.rejectReason && (
+        <Notice
+          tone="neutral"
+          icon="message-text-outline"
+          message={`Reason: ${event.rejectReason}`}
+          className="mx-5 mb-3"
+        />
+      )}
+      {action && (
+        <Button
+          label={action.label}
+          accessibleLabel={`${action.label}: ${event.title}`}
+          icon={action.icon}
+          variant="secondary"
+          size="compact"
+          onPress={() => openProposalForm(action.params)}
+          className="mx-5 mb-2 self-start"
+        />
+      )}
     </View>
   );
 }

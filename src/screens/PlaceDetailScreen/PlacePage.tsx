@@ -3,8 +3,8 @@ import {View} from 'react-native';
 
 import type {PlaceDetail} from '@/api/generated';
 import {Screen} from '@/components/Screen';
-import {ScrollContent} from '@/components/ScrollContent';
 import {SectionBand} from '@/components/SectionBand';
+import {TwoPaneContent} from '@/components/TwoPaneContent';
 import {CorrectionSection} from '@/components/corrections/CorrectionSection';
 import {ReviewsSection} from '@/components/reviews/ReviewsSection';
 import {useExperiencedCounts} from '@/hooks/useExperiencedCounts';
@@ -43,34 +43,24 @@ export function PlacePage({place, distanceMeters, banner}: PlacePageProps) {
     <Screen
       header={<PlaceHeader place={place} isNameVisible={isScrolled && !isWide && !isCramped} />}
       footer={hasBottomBar && <PlaceActions place={place} />}>
-      <View className="w-full max-w-page flex-1 flex-row self-center">
-        {isWide && (
-          <View className="w-[46%] border-r border-divider">
-            <ScrollContent>{overview}</ScrollContent>
-          </View>
+      <TwoPaneContent
+        overview={overview}
+        scrollEventThrottle={100}
+        onScroll={({nativeEvent}) =>
+          setIsScrolled(nativeEvent.contentOffset.y > NAME_HIDDEN_OFFSET)
+        }>
+        <NeedsSection place={place} experiencedCounts={experiencedCounts} />
+        <SectionBand />
+        <AccessibilitySection place={place} experiencedCounts={experiencedCounts} />
+        <SectionBand />
+        {place.status === 'listed' && (
+          <>
+            <CorrectionSection placeId={place.id} placeName={place.name} />
+            <SectionBand />
+          </>
         )}
-        <View className="flex-1">
-          <ScrollContent
-            scrollEventThrottle={100}
-            onScroll={({nativeEvent}) =>
-              setIsScrolled(nativeEvent.contentOffset.y > NAME_HIDDEN_OFFSET)
-            }>
-            {!isWide && overview}
-            {!isWide && <SectionBand />}
-            <NeedsSection place={place} experiencedCounts={experiencedCounts} />
-            <SectionBand />
-            <AccessibilitySection place={place} experiencedCounts={experiencedCounts} />
-            <SectionBand />
-            {place.status === 'listed' && (
-              <>
-                <CorrectionSection placeId={place.id} placeName={place.name} />
-                <SectionBand />
-              </>
-            )}
-            <ReviewsSection targetType="place" targetId={place.id} targetName={place.name} />
-          </ScrollContent>
-        </View>
-      </View>
+        <ReviewsSection targetType="place" targetId={place.id} targetName={place.name} />
+      </TwoPaneContent>
     </Screen>
   );
 }

@@ -4,8 +4,7 @@ import {ListSkeleton} from '@/components/ListSkeleton';
 import {MenuRow} from '@/components/MenuRow';
 import {OfflineBanner} from '@/components/OfflineBanner';
 import {Screen} from '@/components/Screen';
-import {ScrollContent} from '@/components/ScrollContent';
-import {SectionBand} from '@/components/SectionBand';
+import {TwoPaneContent} from '@/components/TwoPaneContent';
 import {useProfile, useSession} from '@/session/useSession';
 
 import {AccountRows} from './AccountRows';
@@ -20,13 +19,16 @@ export function ProfileScreen() {
   const {isRestoring} = useSession();
 
   return (
-    <Screen title="Profile">
-      <ScrollContent>
-        <OfflineBanner className="mx-5 mb-2" />
-        {profile && <MemberCard profile={profile} />}
-        {!profile && (isRestoring ? <ListSkeleton rowCount={1} /> : <VisitorCard />)}
-        <NeedsSection />
-        <SectionBand />
+    <Screen title="Profile" width="page">
+      <TwoPaneContent
+        overview={
+          <>
+            <OfflineBanner className="mx-5 mb-2" />
+            {profile && <MemberCard profile={profile} />}
+            {!profile && (isRestoring ? <ListSkeleton rowCount={1} /> : <VisitorCard />)}
+            <NeedsSection />
+          </>
+        }>
         {profile && <ContributionRows />}
         <MenuRow
           icon="history"
@@ -39,7 +41,7 @@ export function ProfileScreen() {
           onPress={() => navigation.navigate('DataCredits')}
         />
         {profile && <AccountRows />}
-      </ScrollContent>
+      </TwoPaneContent>
     </Screen>
   );
 }

@@ -24,7 +24,9 @@ export function EventFields() {
   const {control} = useFormContext<EventFormValues>();
   return (
     <>
-      <FormSection title="What" hint="A moderator reads every event before others can see it.">
+      <FormSection
+        title="What is it?"
+        hint="A moderator reads every event before others can see it.">
         <TextField control={control} name="title" rules={TITLE_RULES} label="Title" />
         <TextField
           control={control}
@@ -55,7 +57,7 @@ export function EventFields() {
       <SectionBand />
       <ScheduleSection />
       <SectionBand />
-      <FormSection title="Access">
+      <FormSection title="How accessible is it?">
         <TextField
           control={control}
           name="accessibilityNotes"

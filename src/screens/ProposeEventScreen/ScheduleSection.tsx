@@ -19,7 +19,7 @@ export function ScheduleSection() {
   }
 
   return (
-    <FormSection title="When" hint="Local time at the venue, such as 19:30.">
+    <FormSection title="When is it?" hint="Local time at the venue, such as 19:30.">
       <DateTimeField
         control={control}
         name="start"

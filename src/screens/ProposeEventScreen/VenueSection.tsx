@@ -37,7 +37,7 @@ export function VenueSection() {
   }
 
   return (
-    <FormSection title="Where">
+    <FormSection title="Where is it?">
       <ChipGroup label="Venue" options={VENUE_KINDS} value={venueKind} onChange={changeVenueKind} />
       <CityPicker
         label={isPlace ? 'Search near' : 'City'}

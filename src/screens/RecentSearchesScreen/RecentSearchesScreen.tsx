@@ -39,6 +39,10 @@ export function RecentSearchesScreen({navigation}: RootScreenProps<'RecentSearch
             illustration="magnifier"
             title="No recent searches"
             message="Your last 20 searches will stay here, for when you have no signal."
+            action={{
+              label: 'Start searching',
+              onPress: () => navigation.popTo('Tabs', {screen: 'Home'}),
+            }}
           />
         }
       />

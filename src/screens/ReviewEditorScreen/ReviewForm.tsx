@@ -79,7 +79,7 @@ export function ReviewForm({target, existingReview}: ReviewFormProps) {
       }>
       <ScrollContent>
         <View className="gap-5 px-5 pb-6 pt-1">
-          {targetName && <Text variant="display">{targetName}</Text>}
+          {targetName && <Text variant="title">{targetName}</Text>}
           <RatingField
             control={control}
             name="rating"

@@ -30,7 +30,7 @@ export function ReviewsScreen({route: {params: target}}: RootScreenProps<'Review
           summary && (
             <View className="gap-3 px-5 pt-1">
               <OfflineBanner fetchedAt={query.dataUpdatedAt} />
-              {target.targetName && <Text variant="strong">{target.targetName}</Text>}
+              {target.targetName && <Text variant="title">{target.targetName}</Text>}
               <RatingSummary summary={summary} />
             </View>
           )

@@ -1,17 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
+import clsx from 'clsx';
 import {useAtomValue, useStore} from 'jotai';
 import {useMemo, useState} from 'react';
+import {View} from 'react-native';
 
 import {useApiClient} from '@/api/apiClient';
 import type {TargetType} from '@/api/generated';
 import {createSavedItemsQuery} from '@/api/memberQueries';
 import {getTargetKey} from '@/api/targets';
+import {Divider} from '@/components/Divider';
 import {EmptyState} from '@/components/EmptyState';
 import {ErrorState} from '@/components/ErrorState';
 import {ListSkeleton} from '@/components/ListSkeleton';
 import {OfflineBanner} from '@/components/OfflineBanner';
 import {StoredList} from '@/components/StoredList';
+import {useLayout} from '@/hooks/useLayout';
 import {savedItemsAtom} from '@/offline/savedItemsAtom';
 
 import {SavedItemRow} from './SavedItemRow';
@@ -19,6 +23,7 @@ import {selectSavedItems} from './selectSavedItems';
 
 export function SavedList({targetType}: {targetType: TargetType}) {
   const navigation = useNavigation();
+  const {isWide} = useLayout();
   const {items, fetchedAt} = useAtomValue(savedItemsAtom);
   const query = useQuery(createSavedItemsQuery(useApiClient(), useStore()));
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -55,9 +60,16 @@ export function SavedList({targetType}: {targetType: TargetType}) {
   return (
     <StoredList
       key={targetType}
+      width="page"
+      numColumns={isWide ? 2 : 1}
+      ItemSeparatorComponent={isWide ? null : Divider}
       data={visibleItems}
       keyExtractor={getTargetKey}
-      renderItem={({item}) => <SavedItemRow item={item} />}
+      renderItem={({item}) => (
+        <View className={clsx(isWide && 'mx-5 mt-5 flex-1 rounded-xl border border-divider')}>
+          <SavedItemRow item={item} />
+        </View>
+      )}
       ListHeaderComponent={
         fetchedAt > 0 ? (
           <OfflineBanner

@@ -20,7 +20,7 @@ export function SavedScreen() {
   const [targetType, setTargetType] = useState<TargetType>('place');
 
   return (
-    <Screen title="Saved">
+    <Screen title="Saved" width="page">
       {isMember ? (
         <>
           <Tabs tabs={TABS} value={targetType} onChange={setTargetType} />

@@ -8,6 +8,7 @@ import {IconButton} from '@/components/IconButton';
 import {useDevice} from '@/device';
 import {useBottomInset} from '@/hooks/useBottomInset';
 import {useIsOnline} from '@/hooks/useIsOnline';
+import {useLayout} from '@/hooks/useLayout';
 import {useColors} from '@/theme/useColors';
 
 import {DescriptionRow} from './DescriptionRow';
@@ -38,7 +39,9 @@ export function TourPlayer({placeName, videoUrl, posterUrl, description}: TourPl
   const [isPaused, setIsPaused] = useState(useReducedMotion());
   // Sound that starts by itself would drown out a screen reader.
   const [isMuted, setIsMuted] = useState(true);
-  const isLandscape = width > height;
+  const {isTablet} = useLayout();
+  // A phone in landscape has no height to spare for controls under the view.
+  const hasSideControls = width > height && !isTablet;
 
   if (status === 'failed' || (status === 'loading' && !isOnline)) {
     return (
@@ -50,9 +53,9 @@ export function TourPlayer({placeName, videoUrl, posterUrl, description}: TourPl
     );
   }
   return (
-    <>
+    <View className="w-full max-w-page flex-1 self-center">
       <DescriptionRow placeName={placeName} description={description} />
-      <View className={clsx('flex-1', isLandscape && 'flex-row')}>
+      <View className={clsx('flex-1', hasSideControls && 'flex-row')}>
         <View className="min-h-44 flex-1">
           <PanoramaView camera={camera}>
             <VideoSurface
@@ -95,7 +98,7 @@ export function TourPlayer({placeName, videoUrl, posterUrl, description}: TourPl
             />
           </View>
         </View>
-        <View className={clsx('shrink bg-background', isLandscape && 'w-72')}>
+        <View className={clsx('shrink bg-background', hasSideControls && 'w-72')}>
           <ScrollView contentContainerStyle={{flexGrow: 1, paddingBottom: bottomInset}}>
             <View className="w-full max-w-[480px] grow justify-center gap-2 self-center px-5 pb-2 pt-4">
               <LookButtons camera={camera} />
@@ -104,6 +107,6 @@ export function TourPlayer({placeName, videoUrl, posterUrl, description}: TourPl
           </ScrollView>
         </View>
       </View>
-    </>
+    </View>
   );
 }

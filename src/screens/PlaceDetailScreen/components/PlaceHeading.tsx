@@ -16,10 +16,10 @@ interface PlaceHeadingProps {
   distanceMeters?: number;
 }
 
-function formatCertification({certifiedAt}: PlaceDetail): string {
+function formatCertification({certifiedAt}: PlaceDetail, separator: string): string {
   return ['Certified Establishment', certifiedAt && formatShortDate(certifiedAt)]
     .filter(Boolean)
-    .join(' · ');
+    .join(separator);
 }
 
 /** Includes certification, because screen readers arrive at the name, below the badge. */
@@ -47,7 +47,11 @@ export function PlaceHeading({place, distanceMeters}: PlaceHeadingProps) {
   return (
     <View className="gap-2">
       {place.certified && (
-        <Badge label={formatCertification(place)} tone="info" icon="check-decagram" />
+        <Badge
+          label={formatCertification(place, isCramped ? '\n' : ' · ')}
+          tone="info"
+          icon="check-decagram"
+        />
       )}
       <View className="flex-row items-center gap-4">
         <View className="flex-1 gap-1">
