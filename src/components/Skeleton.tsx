@@ -11,15 +11,15 @@ const PULSE_DURATION_MS = 800;
 
 interface SkeletonProps {
   label?: string;
-  /** `bg-muted` views shaped like the content. */
+  /** `bg-neutral-tint` views shaped like the content. */
   children: ReactNode;
 }
 
 /** Pulses while content loads. Reanimated skips the animation under reduced motion. */
 export function Skeleton({label = 'Loading', children}: SkeletonProps) {
-  const opacity = useSharedValue(0.5);
+  const opacity = useSharedValue(1);
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(1, {duration: PULSE_DURATION_MS}), -1, true));
+    opacity.set(withRepeat(withTiming(0.5, {duration: PULSE_DURATION_MS}), -1, true));
   }, [opacity]);
   const animatedStyle = useAnimatedStyle(() => ({opacity: opacity.get()}));
 

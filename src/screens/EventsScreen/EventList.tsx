@@ -73,7 +73,11 @@ export function EventList({origin: {lat, lon}, range, onChangeRange, header}: Ev
               ? undefined
               : {label: 'Show the next 12 months', onPress: () => onChangeRange('year')}
           }>
-          <Button label="Propose an event" variant="secondary" onPress={() => openProposalForm()} />
+          <Button
+            label="Propose an event"
+            variant={range === 'year' ? 'primary' : 'secondary'}
+            onPress={() => openProposalForm()}
+          />
         </EmptyState>
       }
     />

@@ -26,6 +26,7 @@ export function MyReviewsScreen({navigation}: RootScreenProps<'MyReviews'>) {
           ListHeaderComponent={
             query.data && <OfflineBanner fetchedAt={query.dataUpdatedAt} className="mx-5" />
           }
+          errorTitle="Your reviews didn’t load"
           emptyState={
             <EmptyState
               illustration="speechBalloon"

@@ -47,7 +47,9 @@ export function PlaceDetailScreen({route, navigation}: RootScreenProps<'PlaceDet
             }}
           />
         )}
-        {query.isError && !isNotFound && <ErrorState error={query.error} onRetry={query.refetch} />}
+        {query.isError && !isNotFound && (
+          <ErrorState title="This place didn’t load" error={query.error} onRetry={query.refetch} />
+        )}
       </ScrollContent>
     </Screen>
   );

@@ -35,6 +35,7 @@ export function ReviewsScreen({route: {params: target}}: RootScreenProps<'Review
             </View>
           )
         }
+        errorTitle="The reviews didn’t load"
         emptyState={
           <EmptyState
             illustration="speechBalloon"
