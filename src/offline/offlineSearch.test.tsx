@@ -77,6 +77,25 @@ test('Recent searches opens stored results without a position', async () => {
   expect(await findBakery()).toBeOnTheScreen();
 });
 
+test('a recent search does not claim to meet a need that was added after it', async () => {
+  const member = createSignedInOptions({profile: {criteriaIds: ['wheelchair_access']}});
+  const device = await searchAndQuit(member);
+  device.controls.setOnline(false);
+  const {atomStore} = renderApp({route: {name: 'RecentSearches'}, device});
+  await pressButton(/^All places, Within 5 km/);
+  await screen.findAllByText('Meets all your needs');
+
+  act(() =>
+    atomStore.set(filtersAtom, {
+      ...DEFAULT_FILTERS,
+      criteriaIds: ['wheelchair_access', 'quiet_room'],
+    }),
+  );
+
+  expect(screen.queryAllByText('Meets all your needs')).toEqual([]);
+  expect(screen.getByText(/^You have added needs since this search/)).toBeOnTheScreen();
+});
+
 test('a restart removes the result sets that hold the needs of a visitor', async () => {
   const device = await searchAndQuit({
     prepare: ({atomStore}: AppServices) =>

@@ -1,5 +1,6 @@
 import {act, fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
 
+import {DEFAULT_FILTERS, filtersAtom} from '@/atoms/filtersAtom';
 import * as placeCardContent from '@/components/places/placeCardContent';
 
 import {FakeApiError, defineHandler} from '../../../dev/fakes/api/createFakeApi';
@@ -63,6 +64,20 @@ test('a new search cancels the one in flight', async () => {
   await waitFor(() => expect(listSearches(api)).toHaveLength(2));
 
   expect(listSearches(api).map(request => request.signal.aborted)).toEqual([true, false]);
+});
+
+test('no card keeps its claim while a search for other needs is running', async () => {
+  const {api, atomStore} = renderResults();
+  const setNeeds = criteriaIds =>
+    act(() => atomStore.set(filtersAtom, {...DEFAULT_FILTERS, criteriaIds}));
+  setNeeds(['wheelchair_access']);
+  await screen.findAllByText('Meets all your needs');
+  api.addHandlers(defineHandler('GET', '/places', () => new Promise(() => {})));
+
+  setNeeds(['wheelchair_access', 'induction_loop']);
+
+  await screen.findByText('Searching…');
+  expect(screen.queryAllByText('Meets all your needs')).toEqual([]);
 });
 
 test('"Widen radius" repeats an empty search at the next radius', async () => {

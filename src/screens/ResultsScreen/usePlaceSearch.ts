@@ -1,4 +1,4 @@
-import {keepPreviousData, useInfiniteQuery} from '@tanstack/react-query';
+import {useInfiniteQuery} from '@tanstack/react-query';
 import {useAtom} from 'jotai';
 import {useMemo, useState} from 'react';
 
@@ -19,6 +19,15 @@ export interface SearchArea extends Coordinates {
 }
 
 export type PlaceSearchState = ReturnType<typeof usePlaceSearch>;
+
+/** The previous results may stay on show during a search only while their claims still hold. */
+function hasSameNeeds(first: PlaceSearch, second: PlaceSearch): boolean {
+  return (
+    first.criteria === second.criteria &&
+    first.matchAll === second.matchAll &&
+    first.certifiedOnly === second.certifiedOnly
+  );
+}
 
 export function usePlaceSearch(initialCategory: Category | null) {
   const {origin, isLocating} = useSearchOrigin();
@@ -48,7 +57,8 @@ export function usePlaceSearch(initialCategory: Category | null) {
   const query = useInfiniteQuery({
     ...createPlaceSearchQuery(useApiClient(), request),
     enabled: center !== null,
-    placeholderData: keepPreviousData,
+    placeholderData: (previousData, previousQuery) =>
+      previousQuery && hasSameNeeds(previousQuery.queryKey[2], request) ? previousData : undefined,
   });
 
   function setRadius(newRadiusKm: RadiusKm) {

@@ -2,10 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {View} from 'react-native';
 
-import type {CriterionValue, PlaceDetail, SavedItemDetail} from '@/api/generated';
+import type {PlaceDetail, SavedItemDetail} from '@/api/generated';
 import {SaveButton} from '@/components/SaveButton';
 import {EventCard} from '@/components/events/EventCard';
 import {PlaceCard} from '@/components/places/PlaceCard';
+import {matchNeeds} from '@/components/places/matchNeeds';
 import type {CardPlace} from '@/components/places/placeCardContent';
 import {useProfile} from '@/session/useSession';
 
@@ -18,16 +19,13 @@ const HIGHLIGHT_COUNT = 3;
 
 /** Groups the place's stored values by the member's needs, as a search result would. */
 function buildCardPlace(place: PlaceDetail, neededIds: string[]): CardPlace {
-  const listIds = (value: CriterionValue) =>
-    place.criteria.filter(fact => fact.value === value).map(fact => fact.criterionId);
-  const listNeededIds = (value: CriterionValue) =>
-    listIds(value).filter(id => neededIds.includes(id));
+  const confirmedIds = place.criteria
+    .filter(fact => fact.value === 'yes')
+    .map(fact => fact.criterionId);
   return {
     ...place,
-    metCriteriaIds: listNeededIds('yes'),
-    unmetCriteriaIds: listNeededIds('no'),
-    unknownCriteriaIds: listNeededIds('unknown'),
-    highlightCriteriaIds: listIds('yes').slice(0, HIGHLIGHT_COUNT),
+    ...matchNeeds(place.criteria, neededIds),
+    highlightCriteriaIds: confirmedIds.slice(0, HIGHLIGHT_COUNT),
   };
 }
 

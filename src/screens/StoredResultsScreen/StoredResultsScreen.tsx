@@ -1,11 +1,15 @@
+import {useAtomValue} from 'jotai';
 import {useState} from 'react';
 
+import {filtersAtom} from '@/atoms/filtersAtom';
 import {EmptyState} from '@/components/EmptyState';
+import {Notice} from '@/components/Notice';
 import {OfflineBanner} from '@/components/OfflineBanner';
 import {Screen} from '@/components/Screen';
 import {StoredList} from '@/components/StoredList';
 import {Text} from '@/components/Text';
 import {PlaceCard} from '@/components/places/PlaceCard';
+import {rematchResult} from '@/components/places/matchNeeds';
 import {useDevice} from '@/device';
 import type {RootScreenProps} from '@/navigation/routes';
 import {formatSearchFilters, formatSearchTitle} from '@/offline/offlineText';
@@ -15,6 +19,8 @@ export function StoredResultsScreen({navigation, route}: RootScreenProps<'Stored
   const {search} = route.params;
   const {storage} = useDevice();
   const [resultSet] = useState(() => findResultSet(storage, search));
+  const {criteriaIds} = useAtomValue(filtersAtom);
+  const searchedIds = search.criteria?.split(',') ?? [];
 
   return (
     <Screen title={formatSearchTitle(search)}>
@@ -22,7 +28,7 @@ export function StoredResultsScreen({navigation, route}: RootScreenProps<'Stored
         data={resultSet?.pages.flatMap(page => page.items)}
         renderItem={({item: place}) => (
           <PlaceCard
-            place={place}
+            place={rematchResult(place, criteriaIds)}
             onPress={() => navigation.navigate('PlaceDetail', {placeId: place.id})}
           />
         )}
@@ -32,6 +38,13 @@ export function StoredResultsScreen({navigation, route}: RootScreenProps<'Stored
             <Text variant="small" className="px-5 pt-3">
               {`${formatSearchFilters(search)}\nDistances are from where you searched.`}
             </Text>
+            {criteriaIds.some(id => !searchedIds.includes(id)) && (
+              <Notice
+                tone="neutral"
+                message="You have added needs since this search, so they may show as Unknown."
+                className="mx-5 mt-3"
+              />
+            )}
           </>
         }
         ListEmptyComponent={

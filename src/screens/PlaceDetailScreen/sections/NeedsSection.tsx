@@ -1,10 +1,11 @@
 import {useAtomValue} from 'jotai';
 import {View} from 'react-native';
 
-import type {CriterionValue, PlaceDetail} from '@/api/generated';
+import type {PlaceDetail} from '@/api/generated';
 import {filtersAtom} from '@/atoms/filtersAtom';
 import {Badge} from '@/components/Badge';
 import {Text} from '@/components/Text';
+import {matchNeeds} from '@/components/places/matchNeeds';
 import {getMatchScore} from '@/components/places/placeCardContent';
 import {formatCount} from '@/utils/format';
 
@@ -20,14 +21,7 @@ interface NeedsSectionProps {
 export function NeedsSection({place, experiencedCounts}: NeedsSectionProps) {
   const {criteriaIds} = useAtomValue(filtersAtom);
   const facts = place.criteria.filter(fact => criteriaIds.includes(fact.criterionId));
-  const listIds = (value: CriterionValue) =>
-    facts.filter(fact => fact.value === value).map(fact => fact.criterionId);
-  const score = getMatchScore({
-    ...place,
-    metCriteriaIds: listIds('yes'),
-    unmetCriteriaIds: listIds('no'),
-    unknownCriteriaIds: listIds('unknown'),
-  });
+  const score = getMatchScore({...place, ...matchNeeds(place.criteria, criteriaIds)});
   if (!score) {
     return <SetNeedsPrompt />;
   }

@@ -30,7 +30,7 @@ export function ResultsList({onOpenPlace, ...summaryProps}: ResultsListProps) {
   );
 
   return (
-    // The previous results are dimmed, since their scores are for the previous needs.
+    // The previous results are dimmed until the new search answers.
     <View className="flex-1" style={{opacity: query.isPlaceholderData ? 0.6 : 1}}>
       <PagedList
         ref={listRef}
