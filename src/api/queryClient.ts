@@ -32,7 +32,8 @@ export function useRefetchTriggers({isOnline}: NetworkService): void {
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', state =>
-      focusManager.setFocused(state === 'active'),
+      // iOS is 'inactive' under a permission prompt or Control Centre, with the app still on show.
+      focusManager.setFocused(state !== 'background'),
     );
     return () => subscription?.remove();
   }, []);

@@ -13,6 +13,8 @@ interface DescribedImageProps {
 export function DescribedImage({uri, description, isUncropped, className}: DescribedImageProps) {
   return (
     <Image
+      // In a recycled list row, the previous item's picture would stay until this one has loaded.
+      key={uri}
       source={{uri}}
       resizeMode={isUncropped ? 'contain' : 'cover'}
       accessible={description !== null}

@@ -3,6 +3,7 @@ import {type ReactNode, useRef} from 'react';
 import {
   Pressable as NativePressable,
   type PressableProps as NativePressableProps,
+  Platform,
   type Role,
   type StyleProp,
   type View,
@@ -29,6 +30,7 @@ export interface PressableProps extends Omit<
 /** The base of every control: labelled, at least 44 pt square, and dimmed while pressed. */
 export function Pressable({
   label,
+  role,
   onPress,
   isDisabled,
   isDimmed = isDisabled,
@@ -39,6 +41,8 @@ export function Pressable({
   return (
     <NativePressable
       ref={ref}
+      // React Native gives a tab no trait on iOS, so VoiceOver would read it as plain text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       aria-label={label}
       disabled={isDisabled}
       onPress={() => {

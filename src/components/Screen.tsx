@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import type {ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 import {StatusBar, View} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import {useBottomInset} from '@/hooks/useBottomInset';
 import {useIsDarkTheme} from '@/theme/useColors';
 
 import {ActionBar} from './ActionBar';
+import {FooterHeightContext} from './FooterHeightContext';
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
 import {Toast} from './Toast';
 
@@ -27,6 +28,7 @@ export function Screen({header, footer, isFullBleed, children, ...headerProps}: 
   const bottomInset = useBottomInset();
   const isFocused = useIsFocused();
   const isDark = useIsDarkTheme();
+  const [footerHeight, setFooterHeight] = useState(0);
 
   return (
     <View
@@ -37,12 +39,14 @@ export function Screen({header, footer, isFullBleed, children, ...headerProps}: 
       )}
       {header === undefined ? <ScreenHeader {...headerProps} /> : header}
       <View className="flex-1">
-        {children}
-        {/* A toast at the app's root would be hidden by native modals and cover the footer. */}
-        {isFocused && <Toast bottomInset={footer ? 0 : bottomInset} />}
+        <FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
+        {/* A toast at the app's root would cover the footer. */}
+        {isFocused && <Toast isAboveFooter={Boolean(footer)} />}
       </View>
       {footer && (
-        <KeyboardStickyView offset={{opened: bottomInset}}>
+        <KeyboardStickyView
+          offset={{opened: bottomInset}}
+          onLayout={({nativeEvent}) => setFooterHeight(nativeEvent.layout.height - bottomInset)}>
           <ActionBar bottomInset={bottomInset}>{footer}</ActionBar>
         </KeyboardStickyView>
       )}

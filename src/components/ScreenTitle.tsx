@@ -13,5 +13,6 @@ export function ScreenTitle({variant = 'title', ...props}: TextProps) {
   // At the largest text sizes, a long word in the display variant is wider than a phone.
   const {isCramped} = useLayout();
   const fittedVariant = isCramped && variant === 'display' ? 'title' : variant;
-  return <Text ref={ref} role="heading" variant={fittedVariant} {...props} />;
+  // TalkBack accepts focus only on an accessible element, which Android's text is not by default.
+  return <Text ref={ref} accessible role="heading" variant={fittedVariant} {...props} />;
 }

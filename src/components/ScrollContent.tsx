@@ -1,12 +1,15 @@
 import clsx from 'clsx';
-import type {ReactNode} from 'react';
+import {type ReactNode, useContext} from 'react';
 import {type ScrollViewProps, View} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 
+import {useFontScale} from '@/device';
 import {useBottomInset} from '@/hooks/useBottomInset';
 
-/** Keeps a focused field and its error above the footer that rides on the keyboard. */
-const KEYBOARD_CLEARANCE = 128;
+import {FooterHeightContext} from './FooterHeightContext';
+
+/** From the caret to the bottom of the field's error line, at the default text size. */
+const FIELD_CLEARANCE = 48;
 
 interface ScrollContentProps extends Pick<
   ScrollViewProps,
@@ -20,9 +23,11 @@ interface ScrollContentProps extends Pick<
 
 export function ScrollContent({width, className, children, ...props}: ScrollContentProps) {
   const bottomInset = useBottomInset();
+  const footerHeight = useContext(FooterHeightContext);
+  const fontScale = useFontScale();
   return (
     <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={footerHeight + FIELD_CLEARANCE * fontScale}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{flexGrow: 1, paddingBottom: bottomInset + 24}}
       {...props}>

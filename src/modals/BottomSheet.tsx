@@ -1,5 +1,6 @@
+import {useIsFocused} from '@react-navigation/native';
 import {type ReactNode, useEffect} from 'react';
-import {Modal, Pressable, ScrollView, View} from 'react-native';
+import {Keyboard, Modal, Pressable, ScrollView, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -26,6 +27,14 @@ export function BottomSheet({isOpen, title, onClose, footer, isTall, children}: 
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const moveFocus = useMoveFocus();
+  const isScreenFocused = useIsFocused();
+
+  // Otherwise iOS refocuses the previous field when the sheet closes, and scrolls back to it.
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+    }
+  }, [isOpen]);
 
   useEffect(() => {
     const opener = getLastPressedControl();
@@ -38,7 +47,8 @@ export function BottomSheet({isOpen, title, onClose, footer, isTall, children}: 
 
   return (
     <Modal
-      visible={isOpen}
+      // A modal has its own window, which would cover sign-in after a 401 or a page opened by a link.
+      visible={isOpen && isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

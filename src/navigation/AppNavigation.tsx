@@ -20,6 +20,12 @@ import {placeScreens} from './placeRoutes';
 import {type RootParams, Stack} from './routes';
 import {searchScreens} from './searchRoutes';
 
+/**
+ * These look modal but are ordinary cards. iOS presents a native modal and a sheet from the same
+ * view controller, and drops the change of one that starts during the transition of the other.
+ */
+const MODAL_ROUTE_NAMES: (keyof RootParams)[] = ['SignIn', 'EditName', 'ReviewEditor'];
+
 export interface AppNavigationProps {
   linking?: LinkingOptions<RootParams>;
   initialState?: InitialState;
@@ -31,11 +37,18 @@ export function AppNavigation(props: AppNavigationProps) {
   const isMotionReduced = useReducedMotion();
   const isOnboarded = useAtomValue(isOnboardedAtom);
 
+  function getAnimation(routeName: keyof RootParams) {
+    if (isMotionReduced) {
+      return 'none';
+    }
+    return MODAL_ROUTE_NAMES.includes(routeName) ? 'slide_from_bottom' : 'default';
+  }
+
   return (
     <NavigationContainer ref={navigationRef} theme={theme} {...props}>
       <Stack.Navigator
         initialRouteName={isOnboarded ? 'Tabs' : 'Onboarding'}
-        screenOptions={{headerShown: false, animation: isMotionReduced ? 'none' : 'default'}}>
+        screenOptions={({route}) => ({headerShown: false, animation: getAnimation(route.name)})}>
         <Stack.Screen name="Tabs" component={MainTabs} />
         {searchScreens}
         {placeScreens}

@@ -41,10 +41,8 @@ export const memberScreens = (
     <Stack.Screen name="RecentSearches" component={RecentSearchesScreen} />
     <Stack.Screen name="StoredResults" component={StoredResultsScreen} />
     <Stack.Screen name="DataCredits" component={DataCreditsScreen} />
-    <Stack.Group screenOptions={{presentation: 'fullScreenModal'}}>
-      <Stack.Screen name="SignIn" component={SignInScreen} />
-      <Stack.Screen name="EditName" component={EditNameScreen} />
-      <Stack.Screen name="ReviewEditor" component={ReviewEditorScreen} />
-    </Stack.Group>
+    <Stack.Screen name="SignIn" component={SignInScreen} />
+    <Stack.Screen name="EditName" component={EditNameScreen} />
+    <Stack.Screen name="ReviewEditor" component={ReviewEditorScreen} />
   </Stack.Group>
 );

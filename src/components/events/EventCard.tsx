@@ -64,7 +64,11 @@ function EventCardView({event, isCompact = false}: EventCardProps) {
             </Text>
           </View>
           {event.thumbnailUrl && !isCompact && !isCramped && (
-            <Image source={{uri: event.thumbnailUrl}} className="size-12 rounded-lg bg-muted" />
+            <Image
+              key={event.thumbnailUrl}
+              source={{uri: event.thumbnailUrl}}
+              className="size-12 rounded-lg bg-muted"
+            />
           )}
         </View>
         <IconText icon="human" color="info">

@@ -103,7 +103,7 @@ test('approval sends the version that was read and updates the count', async () 
 
   await pressButton('Approve: Relaxed concert');
 
-  expect(await screen.findByRole('tab', {name: 'Events (0)'})).toBeOnTheScreen();
+  expect(await screen.findByRole('button', {name: 'Events (0)'})).toBeOnTheScreen();
   expect(listDecisions(app)).toEqual([{version: 1}]);
 });
 
@@ -120,7 +120,7 @@ test('rejection needs a reason', async () => {
 test('a reported review is rejected with a common reason', async () => {
   const app = renderModeration();
 
-  await userEvent.press(await screen.findByRole('tab', {name: 'Reviews (1)'}));
+  await userEvent.press(await screen.findByRole('button', {name: 'Reviews (1)'}));
   await pressButton('Reject: Review of Corner Deli by Alex');
   await pressButton('Use the reason: Advertising');
   await pressButton('Reject with this reason');

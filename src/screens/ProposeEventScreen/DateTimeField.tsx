@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import {useState} from 'react';
 import {type UseControllerProps, useController} from 'react-hook-form';
-import {Keyboard, TextInput, View} from 'react-native';
+import {TextInput, View} from 'react-native';
 
 import {Calendar} from '@/components/calendar/Calendar';
 import {Field} from '@/components/form/Field';
@@ -50,10 +50,7 @@ export function DateTimeField({label, onSelectDate, ...controllerProps}: DateTim
           placeholder="Choose a date"
           icon="calendar-blank-outline"
           error={error}
-          onPress={() => {
-            Keyboard.dismiss();
-            setIsSheetOpen(true);
-          }}
+          onPress={() => setIsSheetOpen(true)}
           className={isCramped ? undefined : 'flex-1'}
         />
         <TextInput

@@ -36,7 +36,7 @@ test('the Events tab lists no places', async () => {
   renderSaved([createSavedPlace()]);
   await findCafe();
 
-  fireEvent.press(screen.getAllByRole('tab', {name: 'Events'})[0]!);
+  fireEvent.press(screen.getAllByRole('button', {name: 'Events'})[0]!);
 
   expect(await screen.findByText('No saved events yet')).toBeOnTheScreen();
 });
