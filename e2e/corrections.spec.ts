@@ -1,17 +1,14 @@
 import type {Page} from '@playwright/test';
 
 import {type Account, createMember, createModerator} from './support/accounts';
+import {getButton, openModeration} from './support/controls';
 import {openApp} from './support/preview';
 import {expect, test} from './support/test';
 
 /** Far from the sample places, whose searches other specs check. */
 const CARDIFF = {lat: 51.4816, lon: -3.1791};
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true});
-}
-
-async function createPlace(moderator: Account, name: string): Promise<string> {
+async function createSuggestedPlace(moderator: Account, name: string): Promise<string> {
   const data = {name, category: 'shop', position: CARDIFF};
   const {id} = await (await moderator.api.post('/corrections/places', {data})).json();
   const approval = await moderator.api.post(`/moderation/corrections/${id}/approve`, {data: {}});
@@ -19,9 +16,7 @@ async function createPlace(moderator: Account, name: string): Promise<string> {
 }
 
 async function openQueue(page: Page, moderator: Account) {
-  await openApp(page, {token: moderator.token});
-  await page.getByRole('tab', {name: 'Profile'}).click();
-  await getButton(page, /^Moderation/).click();
+  await openModeration(page, moderator);
   await page.getByRole('tab', {name: /^Suggestions/}).click();
 }
 
@@ -46,7 +41,7 @@ test('an approved value reaches its author live and shows its source', async ({
   secondPage,
 }) => {
   const [member, moderator] = await Promise.all([createMember(), createModerator()]);
-  const placeId = await createPlace(moderator, 'Taff Records');
+  const placeId = await createSuggestedPlace(moderator, 'Taff Records');
   await openApp(page, {token: member.token, path: `places/${placeId}`});
   await getButton(page, /^Suggest a correction/).click();
   await getButton(page, /^Need:/).click();
@@ -65,7 +60,7 @@ test('an approved value reaches its author live and shows its source', async ({
 
 test('the author of a rejected closure report sees the reason', async ({page, secondPage}) => {
   const [member, moderator] = await Promise.all([createMember(), createModerator()]);
-  const placeId = await createPlace(moderator, 'Bute Bakery');
+  const placeId = await createSuggestedPlace(moderator, 'Bute Bakery');
   await openApp(page, {token: member.token, path: `places/${placeId}`});
   await getButton(page, /^Report this place closed/).click();
   await sendAndOpenMySuggestions(page);

@@ -2,7 +2,8 @@ import type {Locator, Page} from '@playwright/test';
 import dayjs from 'dayjs';
 
 import {type Account, createMember, createModerator} from './support/accounts';
-import {getDeviceCalls, openApp} from './support/preview';
+import {getButton, openModeration, openTab} from './support/controls';
+import {getDeviceCalls} from './support/preview';
 import {expect, test} from './support/test';
 
 const NEXT_JULY = dayjs().add(1, 'year').month(6).date(10);
@@ -17,23 +18,9 @@ const PHOTO = {
   ),
 };
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true});
-}
-
-async function openTab(page: Page, account: Account, tabName: string) {
-  await openApp(page, {token: account.token});
-  await page.getByRole('tab', {name: tabName}).click();
-}
-
 async function openMyEvents(page: Page, member: Account) {
   await openTab(page, member, 'Profile');
   await getButton(page, /^My proposed events/).click();
-}
-
-async function openModeration(page: Page) {
-  await openTab(page, await createModerator(), 'Profile');
-  await getButton(page, /^Moderation/).click();
 }
 
 async function openProposalForm(page: Page, title: string): Promise<Account> {
@@ -130,7 +117,7 @@ test("acceptance check 9: an approved event appears in its city's list", async (
   secondPage: moderatorPage,
 }) => {
   const member = await createMember();
-  await openModeration(moderatorPage);
+  await openModeration(moderatorPage, await createModerator());
   await proposeThroughApi(member, 'Riverside stroll', 'Utrecht');
   await openMyEvents(page, member);
   await expect(page.getByText('Pending', {exact: true})).toBeVisible();
@@ -153,7 +140,7 @@ test('acceptance check 10: the proposer sees a rejection and its reason live', a
   await proposeThroughApi(member, 'Second riverside stroll', 'Utrecht');
   await openMyEvents(page, member);
   await expect(page.getByText('Pending', {exact: true})).toBeVisible();
-  await openModeration(moderatorPage);
+  await openModeration(moderatorPage, await createModerator());
 
   await (await scrollToButton(moderatorPage, 'Reject: Second riverside stroll')).click();
   await moderatorPage.getByRole('textbox', {name: 'Reason'}).fill('Duplicate');

@@ -1,16 +1,13 @@
 import type {Page} from '@playwright/test';
 
 import {type Account, createMember, createUniqueEmail} from './support/accounts';
+import {getButton} from './support/controls';
 import {type TestPlace, createPlace} from './support/places';
 import {openApp, updateDevice} from './support/preview';
 import {completeSignIn, signIn} from './support/signIn';
 import {expect, test} from './support/test';
 
 const REVIEW_TEXT = 'Level way in, roomy.';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true});
-}
 
 function getCard(page: Page, place: TestPlace) {
   return getButton(page, new RegExp(`^${place.name},`));

@@ -14,7 +14,7 @@ export function readMailbox(): ReceivedMail[] {
   return lines.filter(Boolean).map(line => JSON.parse(line));
 }
 
-export function readMailTo(recipient: string): ReceivedMail[] {
+function readMailTo(recipient: string): ReceivedMail[] {
   return readMailbox().filter(mail => mail.recipient === recipient);
 }
 
