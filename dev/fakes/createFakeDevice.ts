@@ -47,7 +47,7 @@ export interface FakeDevice extends DeviceServices {
   calls: FakeDeviceCalls;
 }
 
-export const BRISTOL_CENTRE = {lat: 51.4545, lon: -2.5879};
+const BRISTOL_CENTRE = {lat: 51.4545, lon: -2.5879};
 
 function createMemoryStorage(): KeyValueStorage {
   const entries = new Map<string, string>();
@@ -63,7 +63,7 @@ function createMemoryStorage(): KeyValueStorage {
   };
 }
 
-export function createFakePhoto(): PickedPhoto {
+function createFakePhoto(): PickedPhoto {
   return {
     uri: 'file:///photos/entrance.jpg',
     sizeBytes: 2048,

@@ -1,6 +1,5 @@
 export {DeviceContext, useDevice} from './DeviceContext';
 export type * from './DeviceServices';
 export type * from './mapTypes';
-export type {ObservableValue, Unsubscribe} from './observableValue';
 export {useFontScale} from './useFontScale';
 export type * from './videoTypes';

@@ -1,7 +1,7 @@
 import type {GetPlaceData, GetPlaceResponse, PlaceDetail, PlaceFact} from '@/api/generated';
 
 import {FakeApiError, type FakeHandler, defineHandler} from './createFakeApi';
-import {FAKE_CRITERIA} from './placeFixtures';
+import {FAKE_CRITERIA, PLACE_OVERVIEW} from './placeFixtures';
 
 /** Every fake criterion: unknown, except where `facts` names it. */
 export function createPlaceFacts(facts: Record<string, Partial<PlaceFact>> = {}): PlaceFact[] {
@@ -19,20 +19,7 @@ export function createPlaceFacts(facts: Record<string, Partial<PlaceFact>> = {})
 
 export function createPlaceDetail(overrides: Partial<PlaceDetail> = {}): PlaceDetail {
   return {
-    id: '1',
-    name: 'The Linden Café',
-    category: 'food_drink',
-    subcategory: 'Café',
-    lat: 51.4576,
-    lon: -2.5879,
-    address: '14 Linden Road',
-    city: 'Bristol',
-    nearCity: null,
-    certified: false,
-    ratingAvg: null,
-    ratingCount: 0,
-    accessibilityRatingAvg: null,
-    thumbnailUrl: null,
+    ...PLACE_OVERVIEW,
     status: 'listed',
     postalCode: null,
     timeZone: 'Europe/London',

@@ -39,22 +39,27 @@ export const HELSINKI: CitySummary = {
   timeZone: 'Europe/Helsinki',
 };
 
+/** The fields that a place's summary and its detail share. */
+export const PLACE_OVERVIEW = {
+  id: '1',
+  name: 'The Linden Café',
+  category: 'food_drink',
+  subcategory: 'Café',
+  lat: 51.4576,
+  lon: -2.5879,
+  address: '14 Linden Road',
+  city: 'Bristol',
+  nearCity: null,
+  certified: false,
+  ratingAvg: null,
+  ratingCount: 0,
+  accessibilityRatingAvg: null,
+  thumbnailUrl: null,
+} satisfies Partial<PlaceSummary>;
+
 export function createPlaceSummary(overrides: Partial<PlaceSummary> = {}): PlaceSummary {
   return {
-    id: '1',
-    name: 'The Linden Café',
-    category: 'food_drink',
-    subcategory: 'Café',
-    lat: 51.4576,
-    lon: -2.5879,
-    address: '14 Linden Road',
-    city: 'Bristol',
-    nearCity: null,
-    certified: false,
-    ratingAvg: null,
-    ratingCount: 0,
-    accessibilityRatingAvg: null,
-    thumbnailUrl: null,
+    ...PLACE_OVERVIEW,
     distanceMeters: 350,
     metCriteriaIds: [],
     unmetCriteriaIds: [],

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import dayjs from 'dayjs';
 import {View} from 'react-native';
 
@@ -6,15 +5,14 @@ import type {PendingCorrection} from '@/api/generated';
 import {CATEGORIES} from '@/utils/categories';
 
 import {Badge} from '../Badge';
-import {Button} from '../Button';
 import {IconText} from '../IconText';
 import {Text} from '../Text';
 import {CorrectionDecision} from './CorrectionDecision';
 import {FactSummary} from './FactSummary';
+import {OpenPlaceButton} from './OpenPlaceButton';
 import {formatCorrectionAddress, getCorrectionTopic} from './correctionText';
 
 export function PendingCorrectionCard({correction}: {correction: PendingCorrection}) {
-  const navigation = useNavigation();
   const {placeId, placeName, category, value, note, isPositionApproximate} = correction;
   const location = [category && CATEGORIES[category].label, formatCorrectionAddress(correction)];
 
@@ -41,14 +39,7 @@ export function PendingCorrectionCard({correction}: {correction: PendingCorrecti
         note && <Text>{note}</Text>
       )}
       {placeId ? (
-        <Button
-          label="Open place"
-          accessibleLabel={`Open place: ${placeName}`}
-          variant="text"
-          size="compact"
-          className="-my-2 -ml-2 self-start"
-          onPress={() => navigation.navigate('PlaceDetail', {placeId})}
-        />
+        <OpenPlaceButton placeId={placeId} placeName={placeName} />
       ) : (
         <IconText icon={isPositionApproximate ? 'map-marker-question-outline' : 'crosshairs-gps'}>
           {isPositionApproximate

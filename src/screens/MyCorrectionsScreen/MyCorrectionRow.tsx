@@ -1,18 +1,16 @@
-import {useNavigation} from '@react-navigation/native';
 import dayjs from 'dayjs';
 import {View} from 'react-native';
 
 import type {CorrectionDetail} from '@/api/generated';
-import {Button} from '@/components/Button';
 import {IconText} from '@/components/IconText';
 import {Notice} from '@/components/Notice';
 import {Text} from '@/components/Text';
 import {FactSummary} from '@/components/corrections/FactSummary';
+import {OpenPlaceButton} from '@/components/corrections/OpenPlaceButton';
 import {formatCorrectionAddress, getCorrectionTopic} from '@/components/corrections/correctionText';
 import {DecisionStatusBadge} from '@/components/moderation/DecisionStatusBadge';
 
 export function MyCorrectionRow({correction}: {correction: CorrectionDetail}) {
-  const navigation = useNavigation();
   const {placeId, placeName, value, note, rejectReason} = correction;
   const topic = getCorrectionTopic(correction);
 
@@ -38,16 +36,7 @@ export function MyCorrectionRow({correction}: {correction: CorrectionDetail}) {
       {rejectReason && (
         <Notice tone="neutral" icon="message-text-outline" message={`Reason: ${rejectReason}`} />
       )}
-      {placeId && (
-        <Button
-          label="Open place"
-          accessibleLabel={`Open place: ${placeName}`}
-          variant="text"
-          size="compact"
-          className="-my-2 -ml-2 self-start"
-          onPress={() => navigation.navigate('PlaceDetail', {placeId})}
-        />
-      )}
+      {placeId && <OpenPlaceButton placeId={placeId} placeName={placeName} />}
     </View>
   );
 }

@@ -44,7 +44,7 @@ export function createProjection(viewport: Size): Projection {
 }
 
 /** Into the range from 0 up to, but excluding, 360. */
-export function normalizeDegrees(degrees: number): number {
+function normalizeDegrees(degrees: number): number {
   'worklet';
   return ((degrees % 360) + 360) % 360;
 }
