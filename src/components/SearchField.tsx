@@ -2,6 +2,7 @@ import clsx from 'clsx';
 import {useState} from 'react';
 import {TextInput, type TextInputProps, View} from 'react-native';
 
+import {useLayout} from '@/hooks/useLayout';
 import {useColors} from '@/theme/useColors';
 
 import {Icon} from './Icon';
@@ -15,8 +16,9 @@ interface SearchFieldProps extends Omit<TextInputProps, 'onBlur' | 'onFocus'> {
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({label, className, ...inputProps}: SearchFieldProps) {
+export function SearchField({label, placeholder, className, ...inputProps}: SearchFieldProps) {
   const colors = useColors();
+  const {isCramped} = useLayout();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View
@@ -35,6 +37,8 @@ export function SearchField({label, className, ...inputProps}: SearchFieldProps)
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         maxLength={MAX_QUERY_LENGTH}
+        // A placeholder cannot wrap.
+        placeholder={isCramped ? 'Search' : placeholder}
         placeholderTextColor={colors.secondary}
         className="min-h-12 min-w-0 flex-1 px-2 py-2 font-regular text-input text-heading"
         {...inputProps}

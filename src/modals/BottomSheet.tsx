@@ -1,4 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
+import clsx from 'clsx';
 import {type ReactNode, useEffect} from 'react';
 import {Keyboard, Modal, Pressable, ScrollView, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
@@ -9,6 +10,7 @@ import {ActionBar} from '@/components/ActionBar';
 import {IconButton} from '@/components/IconButton';
 import {ScreenTitle} from '@/components/ScreenTitle';
 import {getLastPressedControl} from '@/components/lastPressedControl';
+import {useLayout} from '@/hooks/useLayout';
 import {useMoveFocus} from '@/hooks/useMoveFocus';
 
 interface BottomSheetProps {
@@ -28,6 +30,9 @@ export function BottomSheet({isOpen, title, onClose, footer, isTall, children}: 
   const isMotionReduced = useReducedMotion();
   const moveFocus = useMoveFocus();
   const isScreenFocused = useIsFocused();
+  // On a tablet it is a centred dialog, clear of the home bar.
+  const {isTablet} = useLayout();
+  const bottomInset = isTablet ? 0 : insets.bottom;
 
   // Otherwise iOS refocuses the previous field when the sheet closes, and scrolls back to it.
   useEffect(() => {
@@ -57,22 +62,28 @@ export function BottomSheet({isOpen, title, onClose, footer, isTall, children}: 
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={{flex: 1}}>
-        <View className="flex-1 justify-end bg-scrim" style={{paddingTop: insets.top + 24}}>
+        <View
+          className={clsx('flex-1 bg-scrim', isTablet ? 'justify-center' : 'justify-end')}
+          style={{paddingTop: insets.top + 24, paddingBottom: isTablet ? insets.bottom + 24 : 0}}>
           <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
           <View
             accessibilityViewIsModal
             onAccessibilityEscape={onClose}
-            className={`w-full max-w-[600px] shrink self-center overflow-hidden rounded-t-2xl bg-raised ${isTall ? 'grow' : ''}`}>
+            className={clsx(
+              'w-full max-w-[600px] shrink self-center overflow-hidden bg-raised',
+              isTablet ? 'max-h-[820px] rounded-2xl' : 'rounded-t-2xl',
+              isTall && 'grow',
+            )}>
             <View className="flex-row items-center gap-2 pb-1 pl-5 pr-2.5 pt-3">
               <ScreenTitle className="flex-1">{title}</ScreenTitle>
               <IconButton icon="close" label="Close" onPress={onClose} />
             </View>
             <ScrollView keyboardShouldPersistTaps="handled">
-              <View className="px-5" style={{paddingBottom: 20 + (footer ? 0 : insets.bottom)}}>
+              <View className="px-5" style={{paddingBottom: 20 + (footer ? 0 : bottomInset)}}>
                 {children}
               </View>
             </ScrollView>
-            {footer && <ActionBar bottomInset={insets.bottom}>{footer}</ActionBar>}
+            {footer && <ActionBar bottomInset={bottomInset}>{footer}</ActionBar>}
           </View>
         </View>
       </KeyboardAvoidingView>

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
@@ -19,10 +20,10 @@ interface AccountStepProps {
 
 /** A modal screen that asks one question. */
 export function AccountStep({illustration, title, message, footer, children}: AccountStepProps) {
-  const {isCramped} = useLayout();
+  const {isCramped, isTablet} = useLayout();
   return (
-    <Screen isModal footer={footer}>
-      <ScrollContent className="gap-5 px-5">
+    <Screen isModal footer={!isTablet && footer}>
+      <ScrollContent className={clsx('gap-5 px-5', isTablet && 'pt-10')}>
         {!isCramped && (
           <View className="size-20 items-center justify-center rounded-full bg-info-tint">
             <Illustration name={illustration} size={46} />
@@ -33,6 +34,8 @@ export function AccountStep({illustration, title, message, footer, children}: Ac
           <Text color="secondary">{message}</Text>
         </View>
         {children}
+        {/* At the bottom of a tablet, the button would be far from its field. */}
+        {isTablet && <View className="gap-2">{footer}</View>}
       </ScrollContent>
     </Screen>
   );

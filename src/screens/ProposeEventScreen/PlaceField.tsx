@@ -71,8 +71,8 @@ export function PlaceField({centre, onTypeAddress}: PlaceFieldProps) {
           )}
           <Button
             label="Type an address instead"
-            variant="text"
-            size="compact"
+            icon="map-marker-outline"
+            variant="outlined"
             onPress={onTypeAddress}
           />
         </View>

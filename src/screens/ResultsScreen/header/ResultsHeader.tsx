@@ -25,7 +25,7 @@ export function ResultsHeader({
   isMapChosen,
   onToggleMap,
 }: ResultsHeaderProps) {
-  const {isWide, isCramped} = useLayout();
+  const {isWide} = useLayout();
   return (
     <View className={clsx('border-b border-divider', isWide && 'flex-row items-center')}>
       <View
@@ -37,7 +37,7 @@ export function ResultsHeader({
         <BackButton />
         <SearchField
           label="Search places"
-          placeholder={isCramped ? 'Search' : 'Search places'}
+          placeholder="Search places"
           autoFocus={shouldFocusSearch && !search.isLocationMissing}
           value={search.text}
           onChangeText={search.setText}
