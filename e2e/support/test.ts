@@ -23,10 +23,7 @@ interface Fixtures {
 
 /** Fails a test whose pages log an error or a warning. */
 export const test = baseTest.extend<Fixtures>({
-  // Playwright requires a destructuring pattern as the first parameter.
-  // eslint-disable-next-line no-empty-pattern
   extraHTTPHeaders: ({}, provide) => provide(createClientHeaders()),
-  // eslint-disable-next-line no-empty-pattern
   consoleProblems: async ({}, provide) => {
     const problems: string[] = [];
     await provide(problems);
