@@ -13,6 +13,7 @@ from waywell.media.models import PlacePhoto
 from waywell.media.place_photos import list_place_photos
 from waywell.places.criteria import CRITERIA, CriterionValue
 from waywell.places.labels import SOURCE_LABELS
+from waywell.places.lookup import NOT_FOUND_MESSAGE
 from waywell.places.models import Place, PlaceCriterion, PlaceStatus
 from waywell.places.opening_hours import build_schedule
 from waywell.places.schemas import (
@@ -42,7 +43,7 @@ UNKNOWN_FACTS = {
 def get_place_detail(place_id: int) -> PlaceDetail:
     detail = get_place_details([place_id]).get(place_id)
     if detail is None:
-        raise NotFoundError("We could not find that place.")
+        raise NotFoundError(NOT_FOUND_MESSAGE)
     return detail
 
 
