@@ -1,6 +1,7 @@
 import clsx from 'clsx';
 import {ActivityIndicator} from 'react-native';
 
+import {useLayout} from '@/hooks/useLayout';
 import {useColors} from '@/theme/useColors';
 
 import {Icon, type IconName} from './Icon';
@@ -46,6 +47,8 @@ export function Button({
   const colors = useColors();
   const {className: variantClassName, color} = VARIANTS[variant];
   const isLarge = size === 'large';
+  const {isNarrow} = useLayout();
+  const hasRoomForIcon = !isLoading && !(isLarge && isNarrow);
   return (
     <Pressable
       role="button"
@@ -65,7 +68,7 @@ export function Button({
         className,
       )}>
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isLoading && <Icon name={icon} size={isLarge ? 22 : 18} color={color} />}
+      {icon && hasRoomForIcon && <Icon name={icon} size={isLarge ? 22 : 18} color={color} />}
       <Text
         variant={isLarge ? 'action' : 'smallLabel'}
         color={color}

@@ -19,7 +19,7 @@ export function SectionHeader({title, action}: SectionHeaderProps) {
           role="button"
           label={action.accessibleLabel ?? action.label}
           onPress={action.onPress}
-          className="justify-center">
+          className="items-end justify-center">
           <Text variant="label" color="link">
             {action.label}
           </Text>

@@ -37,7 +37,7 @@ function summarizeNotes(notes: string): string {
 
 function EventCardView({event, isCompact = false}: EventCardProps) {
   const navigation = useNavigation();
-  const {isCramped} = useLayout();
+  const {isCramped, isNarrow} = useLayout();
   const accessSummary = summarizeNotes(event.accessibilityNotes);
   const sentences = [
     event.title,
@@ -63,7 +63,7 @@ function EventCardView({event, isCompact = false}: EventCardProps) {
               {formatCompactSchedule(event)} · {formatVenueName(event)}
             </Text>
           </View>
-          {event.thumbnailUrl && !isCompact && !isCramped && (
+          {event.thumbnailUrl && !isCompact && !isNarrow && (
             <Image
               key={event.thumbnailUrl}
               source={{uri: event.thumbnailUrl}}

@@ -32,7 +32,7 @@ export function HeroButton({
       aria-busy={isLoading}
       onPress={onPress}
       className={clsx(
-        'max-w-full flex-row items-center gap-2 rounded-full border border-on-hero px-4 py-1.5',
+        'max-w-full flex-row items-center gap-1.5 rounded-full border border-on-hero px-3.5 py-1.5',
         isFilled && 'bg-on-hero',
       )}>
       {isLoading ? (

@@ -13,15 +13,15 @@ interface QueueSwitcherProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** Tabs, or one chip at text sizes where three stacked tabs would cover a third of the screen. */
+/** Tabs, or one chip where three tabs do not fit on one row. */
 export function QueueSwitcher<Value extends string>({
   options,
   value,
   onChange,
 }: QueueSwitcherProps<Value>) {
-  const {isCramped} = useLayout();
+  const {isNarrow} = useLayout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  if (!isCramped) {
+  if (!isNarrow) {
     return <Tabs tabs={options} value={value} onChange={onChange} />;
   }
   const label = options.find(option => option.value === value)?.label ?? '';

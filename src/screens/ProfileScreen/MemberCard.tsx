@@ -24,7 +24,7 @@ export function MemberCard({profile: {displayName, email, role}}: {profile: Prof
       {!isCramped && <Avatar name={displayName} isLarge />}
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-2">
-          <Text variant="title" role="none" className="shrink">
+          <Text variant="title" role="none" className="min-w-0 shrink">
             {name}
           </Text>
           <Icon name="pencil-outline" size={20} color="link" />
