@@ -3,7 +3,7 @@ import type {Page} from '@playwright/test';
 import {createMember, createModerator} from './support/accounts';
 import {openApp} from './support/preview';
 import {findScreenFaults} from './support/screenAudit';
-import {WALKS, pressControl} from './support/screenWalks';
+import {WALKS, performStep} from './support/screenWalks';
 import {expect, test} from './support/test';
 
 const ACCOUNT_FACTORIES = {visitor: undefined, member: createMember, moderator: createModerator};
@@ -22,7 +22,8 @@ async function auditScreen(page: Page, screenName: string, isInPlace = false): P
 }
 
 for (const {name: deviceName, viewport, fontScale} of DEVICES) {
-  for (const {name, roles, isFirstLaunch, steps} of WALKS) {
+  const walks = WALKS.filter(walk => fontScale === 1 || !walk.needsDefaultText);
+  for (const {name, roles, isFirstLaunch, steps} of walks) {
     test(`the ${name} screens are accessible with ${deviceName}`, async ({page}) => {
       test.slow();
       await page.setViewportSize(viewport);
@@ -31,10 +32,10 @@ for (const {name: deviceName, viewport, fontScale} of DEVICES) {
       await openApp(page, {fontScale, token, onboarded: !isFirstLaunch});
       await auditScreen(page, 'launch');
 
-      for (const {screen, control, shouldGoBack, isInPlace} of steps) {
-        await pressControl(page, control);
-        await auditScreen(page, screen, isInPlace);
-        if (shouldGoBack) {
+      for (const step of steps) {
+        await performStep(page, step);
+        await auditScreen(page, step.screen ?? String(step.control), step.isInPlace);
+        if (step.shouldGoBack) {
           await page
             .getByRole('button', {name: /^(Back|Close)$/})
             .last()

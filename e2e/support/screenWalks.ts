@@ -1,13 +1,18 @@
 import type {Page} from '@playwright/test';
 
+import {createUniqueEmail} from './accounts';
+
 export type Role = 'visitor' | 'member' | 'moderator';
 
 export interface Step {
-  screen: string;
+  /** Left out where another walk already lists the screen. */
+  screen?: string;
+  /** Typed before `control` is pressed. */
+  input?: {label: string; text: string};
   /** The button or tab that opens the screen or sheet. */
-  control: string | RegExp;
+  control?: string | RegExp;
   shouldGoBack?: boolean;
-  /** The control changes the current screen, and keeps the focus. */
+  /** The control changes the current screen, so no heading takes the focus. */
   isInPlace?: boolean;
 }
 
@@ -16,12 +21,14 @@ export interface Walk {
   /** The first role sees every screen in full. The others see a different version of some. */
   roles: [Role, ...Role[]];
   isFirstLaunch?: boolean;
+  /** Large text replaces one of the walk's controls with another. */
+  needsDefaultText?: boolean;
   /** Set on the first walk that starts from each launch screen. */
   launchScreen?: string;
   steps: Step[];
 }
 
-/** Every screen and sheet that buttons alone reach in the sample data. */
+/** The routes through the sample data that the accessibility audit and the screenshots take. */
 export const WALKS: Walk[] = [
   {
     name: 'onboarding',
@@ -72,6 +79,39 @@ export const WALKS: Walk[] = [
     ],
   },
   {
+    name: 'city',
+    roles: ['visitor'],
+    steps: [
+      {control: /Change location$/},
+      {screen: 'city-matches-sheet', input: {label: 'City', text: 'Spring'}, isInPlace: true},
+    ],
+  },
+  {
+    name: 'proposal',
+    roles: ['member'],
+    steps: [
+      {control: 'Events'},
+      {control: 'Propose an event'},
+      {screen: 'start-date-sheet', control: /^Start date/, shouldGoBack: true},
+      {screen: 'venue-sheet', control: /^Place:/, shouldGoBack: true},
+      {screen: 'propose-event-errors', control: 'Send for review', isInPlace: true},
+      {screen: 'discard-sheet', input: {label: 'Title', text: 'Quiet hour'}, control: 'Back'},
+    ],
+  },
+  {
+    name: 'stored search',
+    roles: ['visitor'],
+    steps: [
+      {control: 'Near me'},
+      {control: /^The Linden Café, /},
+      {control: 'Back', isInPlace: true},
+      {control: 'Back', isInPlace: true},
+      {control: 'Profile'},
+      {screen: 'recent-searches', control: /^Recent searches/},
+      {screen: 'stored-results', control: / km/},
+    ],
+  },
+  {
     name: 'news',
     roles: ['visitor'],
     steps: [
@@ -86,6 +126,12 @@ export const WALKS: Walk[] = [
       {screen: 'saved', control: 'Saved'},
       {screen: 'profile', control: 'Profile'},
       {screen: 'sign-in', control: 'Sign in'},
+      {
+        screen: 'sign-in-code',
+        input: {label: 'E-mail address', text: createUniqueEmail()},
+        control: 'Send code',
+        isInPlace: true,
+      },
     ],
   },
   {
@@ -115,9 +161,25 @@ export const WALKS: Walk[] = [
       {screen: 'rejection-sheet', control: /^Reject/},
     ],
   },
+  {
+    name: 'queue',
+    roles: ['moderator'],
+    needsDefaultText: true,
+    steps: [
+      {control: 'Profile'},
+      {control: /^Moderation/},
+      {screen: 'moderation-reviews', control: /^Reviews/, isInPlace: true},
+      {screen: 'moderation-suggestions', control: /^Suggestions/, isInPlace: true},
+    ],
+  },
 ];
 
-export async function pressControl(page: Page, name: string | RegExp): Promise<void> {
-  const options = {name, exact: true};
-  await page.getByRole('button', options).or(page.getByRole('tab', options)).first().click();
+export async function performStep(page: Page, {input, control}: Step): Promise<void> {
+  if (input) {
+    await page.getByLabel(input.label, {exact: true}).and(page.locator('input')).fill(input.text);
+  }
+  if (control) {
+    const options = {name: control, exact: true};
+    await page.getByRole('button', options).or(page.getByRole('tab', options)).first().click();
+  }
 }
