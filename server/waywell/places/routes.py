@@ -1,5 +1,7 @@
 from apiflask import APIBlueprint
+from flask import Response
 
+from waywell.database import db
 from waywell.places.criteria import CRITERIA
 from waywell.places.detail import get_place_detail
 from waywell.places.schemas import (
@@ -18,9 +20,11 @@ blueprint = APIBlueprint("places", __name__)
 @blueprint.input(PlaceQuery, location="query", arg_name="query")
 @blueprint.output(PlacePage)
 @blueprint.doc(operation_id="searchPlaces")
-def list_places(query: PlaceQuery) -> PlacePage:
+def list_places(query: PlaceQuery) -> Response:
     """Certified places first, then by the number of criteria met, then by distance."""
-    return search_places(query)
+    # The busiest route only reads, so it saves the round trips of BEGIN and COMMIT.
+    db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+    return Response(search_places(query).model_dump_json(), mimetype="application/json")
 
 
 @blueprint.get("/places/<id:place_id>")
