@@ -7,12 +7,11 @@ import {
   activate,
   buildVideo,
   chooseFile,
-  expectAccessiblePage,
   openBackOffice,
-  pressTabUntilFocused,
   signInToBackOffice,
   typeInto,
 } from './support/backOffice';
+import {expectAccessiblePage, pressTabUntilFocused} from './support/pageAudit';
 import {openApp} from './support/preview';
 import {expect, test} from './support/test';
 
