@@ -14,6 +14,8 @@ interface ChipProps {
   isDisabled?: boolean;
   icon?: IconName;
   trailingIcon?: IconName;
+  /** Grows to share a row, with less padding so that more chips fit on it. */
+  isStretched?: boolean;
   className?: string;
 }
 
@@ -26,6 +28,7 @@ export function Chip({
   isDisabled,
   icon,
   trailingIcon,
+  isStretched,
   className,
 }: ChipProps) {
   const color = isSelected ? 'onInverse' : 'heading';
@@ -39,7 +42,8 @@ export function Chip({
       isDisabled={isDisabled}
       onPress={onPress}
       className={clsx(
-        'max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1.5',
+        'max-w-full flex-row items-center justify-center gap-1.5 rounded-full border py-1.5',
+        isStretched ? 'grow px-2' : 'px-3.5',
         isSelected ? 'border-inverse bg-inverse' : 'border-outline',
         className,
       )}>

@@ -25,7 +25,7 @@ export function ChipGroup<Value>({
         <Chip
           key={option.label}
           role="radio"
-          className={isStretched ? 'grow' : undefined}
+          isStretched={isStretched}
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}

@@ -1,11 +1,14 @@
 import {View} from 'react-native';
 
+import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useCriteria} from '@/hooks/useCriteria';
 import {CRITERION_GROUPS} from '@/utils/criteria';
 
-import {ErrorState} from '../ErrorState';
 import {ListSkeleton} from '../ListSkeleton';
+import {SectionErrorNotice} from '../SectionErrorNotice';
 import {NeedsGroup} from './NeedsGroup';
+
+const FAILURE_MESSAGE = 'The list of needs didn’t load.';
 
 interface NeedsChecklistProps {
   selectedIds: string[];
@@ -24,11 +27,16 @@ export function NeedsChecklist({
   isCompact,
 }: NeedsChecklistProps) {
   const {data: criteria, error, refetch} = useCriteria();
+  useAnnouncement(!criteria && error ? FAILURE_MESSAGE : null);
   if (!criteria) {
     return error ? (
-      <ErrorState title="The list of needs didn’t load" error={error} onRetry={refetch} />
+      <View className="-mx-5">
+        <SectionErrorNotice message={FAILURE_MESSAGE} onRetry={refetch} />
+      </View>
     ) : (
-      <ListSkeleton label="Loading needs" rowCount={3} />
+      <View className="-mx-5">
+        <ListSkeleton label="Loading needs" rowCount={3} />
+      </View>
     );
   }
 

@@ -9,11 +9,18 @@ import {PaneArtwork} from './PaneArtwork';
 import {PANES, type Pane} from './panes';
 
 const MAXIMUM_ARTWORK_SIZE = 440;
+/** The header, the text and the buttons on a small phone. */
+const RESERVED_HEIGHT = 430;
 
 export function PaneContent({pane}: {pane: Pane}) {
   const {width, height} = useWindowDimensions();
   const isLandscape = width > height;
-  const artworkSize = Math.min(MAXIMUM_ARTWORK_SIZE, width - 60, (height * 0.4) / useFontScale());
+  const freeHeight = isLandscape ? height : Math.max(height - RESERVED_HEIGHT, height * 0.25);
+  const artworkSize = Math.min(
+    MAXIMUM_ARTWORK_SIZE,
+    width - 60,
+    Math.min(freeHeight, height * 0.4) / useFontScale(),
+  );
   const paneNumber = PANES.findIndex(candidate => candidate === pane) + 1;
 
   return (

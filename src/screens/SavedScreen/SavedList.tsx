@@ -51,7 +51,11 @@ export function SavedList({targetType}: {targetType: TargetType}) {
       );
     }
     return query.isError ? (
-      <ErrorState error={query.error} onRetry={query.refetch} />
+      <ErrorState
+        title="Your saved items didn’t load"
+        error={query.error}
+        onRetry={query.refetch}
+      />
     ) : (
       <ListSkeleton />
     );
