@@ -16,6 +16,8 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   query: UseInfiniteQueryResult<InfiniteData<{items: Item[]}>, unknown>;
   ref?: Ref<FlashListRef<Item>>;
   emptyState: ReactElement;
+  /** Replaces the row-shaped skeleton. */
+  skeleton?: ReactElement;
   errorTitle?: string;
   errorAction?: ReactElement;
   /** `page` suits a grid; `reading` suits one column. */
@@ -26,6 +28,7 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
 export function PagedList<Item extends {id: string}>({
   query,
   emptyState,
+  skeleton = <ListSkeleton />,
   errorTitle,
   errorAction,
   width = 'reading',
@@ -58,7 +61,7 @@ export function PagedList<Item extends {id: string}>({
         </ErrorState>
       );
     }
-    return <ListSkeleton />;
+    return skeleton;
   }
 
   return (

@@ -8,6 +8,8 @@ import {Screen} from '@/components/Screen';
 import {ArticleCard} from '@/components/articles/ArticleCard';
 import {useLayout} from '@/hooks/useLayout';
 
+import {NewsSkeleton} from './NewsSkeleton';
+
 export function NewsScreen() {
   const query = useInfiniteQuery(createArticleListQuery(useApiClient()));
   const {isWide} = useLayout();
@@ -21,6 +23,7 @@ export function NewsScreen() {
         renderItem={({item}) => (
           <ArticleCard article={item} isExpanded className="px-5 pb-6 pt-2" />
         )}
+        skeleton={<NewsSkeleton isWide={isWide} />}
         errorTitle="The news didn’t load"
         emptyState={
           <EmptyState

@@ -10,7 +10,8 @@ const MAXIMUM_CLUSTER_ZOOM = 18;
 
 /** The Web Mercator zoom level at which `lonDelta` degrees span `mapWidth` points. */
 export function getZoomLevel(lonDelta: number, mapWidth: number): number {
-  return Math.round(Math.log2((360 * mapWidth) / (TILE_SIZE * lonDelta)));
+  // Rounding up would cluster for a larger scale than the map has, and let pins overlap.
+  return Math.floor(Math.log2((360 * mapWidth) / (TILE_SIZE * lonDelta)));
 }
 
 function createPlacePin(place: PlaceSummary, isSelected: boolean): PlacePin {
