@@ -8,7 +8,9 @@ import tailwind from 'tailwindcss';
 
 import {Button} from '@/components/Button';
 import {Text} from '@/components/Text';
+import {DeviceContext} from '@/device';
 
+import {createFakeDevice} from '../../dev/fakes/createFakeDevice';
 import {findClassNameUses} from '../../dev/testing/classNameUses';
 
 // Other tests and the preview never run NativeWind's native compiler or runtime. These do.
@@ -122,7 +124,11 @@ test('a styled text field passes its ref on', () => {
 test('a button is dimmed only while it is pressed', async () => {
   let pressedOpacity;
   const getOpacity = () => StyleSheet.flatten(screen.getByRole('button').props.style).opacity;
-  render(<Button label="Apply" onPress={() => (pressedOpacity = getOpacity())} />);
+  render(
+    <DeviceContext value={createFakeDevice()}>
+      <Button label="Apply" onPress={() => (pressedOpacity = getOpacity())} />
+    </DeviceContext>,
+  );
 
   await userEvent.press(screen.getByRole('button'));
 
