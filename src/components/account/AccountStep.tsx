@@ -15,11 +15,20 @@ interface AccountStepProps {
   title: string;
   message: string;
   footer: ReactNode;
+  /** Comes last in the scrolling content. */
+  secondaryAction?: ReactNode;
   children: ReactNode;
 }
 
 /** A modal screen that asks one question. */
-export function AccountStep({illustration, title, message, footer, children}: AccountStepProps) {
+export function AccountStep({
+  illustration,
+  title,
+  message,
+  footer,
+  secondaryAction,
+  children,
+}: AccountStepProps) {
   const {isCramped, isTablet} = useLayout();
   return (
     <Screen isModal footer={!isTablet && footer}>
@@ -36,6 +45,7 @@ export function AccountStep({illustration, title, message, footer, children}: Ac
         {children}
         {/* At the bottom of a tablet, the button would be far from its field. */}
         {isTablet && <View className="gap-2">{footer}</View>}
+        {secondaryAction}
       </ScrollContent>
     </Screen>
   );

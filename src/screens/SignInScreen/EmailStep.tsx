@@ -45,6 +45,9 @@ export function EmailStep({initialEmail, onSent}: EmailStepProps) {
       illustration="sunflower"
       title="Sign in or join"
       message="We will e-mail you a code. There is no password to remember."
+      secondaryAction={
+        <Button label="Not now" variant="text" onPress={() => navigation.goBack()} />
+      }
       footer={
         <Button
           label="Send code"
@@ -71,7 +74,6 @@ export function EmailStep({initialEmail, onSent}: EmailStepProps) {
         <IconText icon="bookmark-outline">Keep places and events with you offline.</IconText>
         <IconText icon="star-outline">Help others with your reviews.</IconText>
       </View>
-      <Button label="Not now" variant="text" onPress={() => navigation.goBack()} />
     </AccountStep>
   );
 }
