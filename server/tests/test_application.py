@@ -71,3 +71,20 @@ def test_rollback_discards_after_commit_callback(app):
 def test_committed_openapi_file_is_current(app):
     committed_spec = json.loads((Path(__file__).parent.parent / "openapi.json").read_text())
     assert committed_spec == app.spec, "Run `npm run generate`"
+
+
+def count_prepared_statements():
+    return db.session.scalar(
+        text("SELECT count(*) FROM pg_prepared_statements WHERE statement = 'SELECT 42'")
+    )
+
+
+def test_repeated_statement_is_not_prepared(app):
+    for _ in range(10):
+        db.session.execute(text("SELECT 42"))
+    assert count_prepared_statements() == 0
+
+
+def test_statement_is_prepared_on_request(app):
+    assert db.session.scalar(text("SELECT 42").execution_options(prepare=True)) == 42
+    assert count_prepared_statements() == 1

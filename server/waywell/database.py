@@ -1,6 +1,7 @@
 """The SQLAlchemy extension, the model base class and transaction hooks."""
 
 import logging
+import sys
 from collections.abc import Callable
 from datetime import UTC, datetime
 from enum import StrEnum
@@ -10,8 +11,10 @@ from typing import Annotated, Any, ClassVar
 from flask import Flask, has_request_context
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
+from psycopg import Cursor
 from sqlalchemy import BigInteger, DateTime, Double, Enum, Identity, MetaData, Text, event
 from sqlalchemy.engine import Connection
+from sqlalchemy.engine.default import DefaultExecutionContext
 from sqlalchemy.orm import DeclarativeBase, Session, SessionTransaction, mapped_column
 
 from waywell.config import Settings, get_settings
@@ -66,8 +69,8 @@ def init_database(app: Flask, settings: Settings) -> None:
         "hide_parameters": True,
         "connect_args": {
             "connect_timeout": 5,
-            # A prepared statement's generic plan and JIT compilation both slow down search.
-            "prepare_threshold": None,
+            # Prepare only on request: a generic plan slows down text search, as does JIT.
+            "prepare_threshold": sys.maxsize,
             "options": "-c jit=off -c timezone=UTC",
         },
     }
@@ -75,6 +78,7 @@ def init_database(app: Flask, settings: Settings) -> None:
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY), include_name=is_migrated_object)
     with app.app_context():
         event.listen(db.engine, "begin", apply_statement_timeout)
+        event.listen(db.engine, "do_execute", execute_prepared_statement)
 
 
 def is_migrated_object(name: str | None, object_type: str, _parent_names: object) -> bool:
@@ -93,6 +97,16 @@ def apply_statement_timeout(connection: Connection) -> None:
     driver_connection.execute(f"SET statement_timeout = '{timeout_seconds}s'")
     driver_connection.commit()
     connection.info["statement_timeout_seconds"] = timeout_seconds
+
+
+def execute_prepared_statement(
+    cursor: Cursor, statement: str, parameters: Any, context: DefaultExecutionContext | None
+) -> bool:
+    """Prepare a statement that has the execution option `prepare`. True means that it has run."""
+    if context is None or not context.execution_options.get("prepare"):
+        return False
+    cursor.execute(statement, parameters, prepare=True)
+    return True
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:

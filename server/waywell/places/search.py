@@ -52,6 +52,7 @@ CARD_COLUMNS = (
     )
     .outerjoin(RatingSummary, RatingSummary.place_id == Place.id)
     .where(Place.id == any_(bindparam("place_ids", type_=ARRAY(BigInteger))))
+    .execution_options(prepare=True)
 )
 
 
