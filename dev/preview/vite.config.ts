@@ -1,6 +1,6 @@
 import path from 'node:path';
 import tailwindcss from 'tailwindcss';
-import {type Connect, type Plugin, defineConfig} from 'vite';
+import {type Connect, type Plugin, createLogger, defineConfig} from 'vite';
 import {rnw} from 'vite-plugin-rnw';
 
 import {API_PATH, OFFLINE_COOKIE} from './proxyConstants.ts';
@@ -26,7 +26,17 @@ const offlineSimulation: Plugin = {
   },
 };
 
+const logger = createLogger('warn');
+const logError = logger.error;
+// A reload or the offline control closes the app's socket, which the proxy reports as a failure.
+logger.error = (message, options) => {
+  if (!/ws proxy.*(ECONNRESET|EPIPE)/s.test(message)) {
+    logError(message, options);
+  }
+};
+
 export default defineConfig({
+  customLogger: logger,
   root: import.meta.dirname,
   cacheDir: path.join(PROJECT_DIRECTORY, 'node_modules/.vite'),
   plugins: [
