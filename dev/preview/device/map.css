@@ -27,6 +27,9 @@
 
 .preview-map-marker {
   width: max-content;
+  /* Holds the target's size while its image loads. */
+  min-width: 44px;
+  min-height: 44px;
   padding: 0;
   border: 0;
   background: none;
