@@ -23,11 +23,12 @@ export function isProfile(value: unknown): value is Profile {
 
 export function isSavedItem(value: unknown): value is SavedItemDetail {
   const place = {...PLACE_PATTERN, criteria: P.array({criterionId: P.string, value: P.string})};
-  const event = {id: P.string, title: P.string, localStart: P.string, localEnd: P.string};
+  const event = {title: P.string, localStart: P.string, localEnd: P.string};
   return isMatching(
     P.union(
       {targetType: 'place', targetId: P.string, place},
-      {targetType: 'event', targetId: P.string, event},
+      {targetType: 'event', targetId: P.string, event: {...event, id: P.string}},
+      {targetType: 'event', targetId: P.string, unlistedEvent: event},
     ),
     value,
   );

@@ -8,7 +8,8 @@ from tests.media.factories import create_media
 from tests.places.factories import create_place
 from waywell.database import get_current_time
 from waywell.events.models import EventStatus
-from waywell.events.service import get_event_details, search_upcoming_events
+from waywell.events.schemas import EventDetail
+from waywell.events.service import get_saved_events, search_upcoming_events
 from waywell.pagination import PageQuery
 
 PARIS = {"lat": 48.8566, "lon": 2.3522}
@@ -156,11 +157,10 @@ def test_my_events_runs_two_statements(client, record_statements):
     assert len(statements) == 2
 
 
-def test_bulk_details_hold_past_events_but_no_unapproved_ones(app):
+def test_saved_event_keeps_its_detail_after_it_ends(app):
     past_event = create_event(start_at=get_current_time() - timedelta(days=30))
-    rejected_event = create_event(status=EventStatus.REJECTED)
 
-    assert list(get_event_details([past_event.id, rejected_event.id])) == [past_event.id]
+    assert isinstance(get_saved_events([past_event.id])[past_event.id], EventDetail)
 
 
 def test_title_search_treats_wildcards_as_text(app):

@@ -1,11 +1,14 @@
+from datetime import UTC, datetime
+
 import pytest
 
-from tests.accounts.factories import create_auth_headers, create_user
+from tests.accounts.factories import create_auth_headers, create_moderator, create_user
 from tests.concurrency import send_concurrently
 from tests.events.factories import create_event
 from tests.places.factories import create_place
 from waywell.database import db
 from waywell.events.models import EventStatus
+from waywell.moderation.event_queue import take_down_event
 from waywell.places.models import PlaceStatus
 from waywell.saved import service
 from waywell.saved.models import SavedItem
@@ -30,8 +33,19 @@ def remove_place(client, headers, place_id):
     return client.delete(f"/saved-items?targetType=place&targetId={place_id}", headers=headers)
 
 
-def list_items(client, headers):
-    return client.get("/saved-items?limit=1000", headers=headers).json["items"]
+def list_items(client, headers, **query):
+    response = client.get("/saved-items", query_string={"limit": 1000} | query, headers=headers)
+    return response.json["items"]
+
+
+@pytest.fixture
+def unlisted_event(client, headers):
+    """An event that the member saved and a moderator then took down."""
+    event = create_event(
+        start_at=datetime(2100, 7, 10, 18, tzinfo=UTC), end_at=datetime(2100, 7, 10, 20, tzinfo=UTC)
+    )
+    save_item(client, headers, event.id, "event")
+    return take_down_event(event.id, create_moderator(), "Cancelled")
 
 
 def test_saved_items_hold_the_same_detail_as_their_pages(client, headers):
@@ -93,11 +107,33 @@ def test_pending_event_cannot_be_saved(client, headers):
     assert save_item(client, headers, event.id, "event").status_code == 404
 
 
-def test_event_that_was_taken_down_is_not_served(client, user, headers):
-    event = create_event(status=EventStatus.REJECTED)
-    db.session.add(SavedItem(user_id=user.id, event_id=event.id))
-
+@pytest.mark.usefixtures("unlisted_event")
+def test_unlisted_event_is_omitted_by_default(client, headers):
     assert list_items(client, headers) == []
+
+
+@pytest.mark.usefixtures("unlisted_event")
+def test_unlisted_event_exposes_only_its_title_and_times(client, headers):
+    (item,) = list_items(client, headers, includeUnlistedEvents=True)
+
+    assert item["event"] is None
+    assert item["unlistedEvent"] == {
+        "title": "Relaxed concert",
+        "localStart": "2100-07-10T20:00",
+        "localEnd": "2100-07-10T22:00",
+        "startAt": "2100-07-10T18:00:00Z",
+        "endAt": "2100-07-10T20:00:00Z",
+    }
+
+
+def test_unlisted_event_can_be_removed(client, headers, unlisted_event):
+    client.delete(f"/saved-items?targetType=event&targetId={unlisted_event.id}", headers=headers)
+
+    assert list_items(client, headers, includeUnlistedEvents=True) == []
+
+
+def test_unlisted_event_cannot_be_saved(client, unlisted_event):
+    assert save_item(client, create_auth_headers(), unlisted_event.id, "event").status_code == 404
 
 
 def test_item_past_the_limit_is_refused_and_not_stored(client, headers, monkeypatch):

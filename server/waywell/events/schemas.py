@@ -107,6 +107,16 @@ class EventDetail(EventSummary):
     web_url: str = Field(description="The public page, for sharing.")
 
 
+class UnlistedEvent(Schema):
+    """An event that was taken down: only enough for a member to recognise it."""
+
+    title: str
+    start_at: datetime
+    end_at: datetime
+    local_start: WallTime
+    local_end: WallTime
+
+
 class EventPage(Schema):
     items: list[EventSummary]
     next_cursor: str | None

@@ -11,7 +11,14 @@ from waywell.accounts.models import Role, User
 from waywell.database import db, get_current_time
 from waywell.errors import InvalidInputError, NotFoundError
 from waywell.events.models import Event, EventStatus
-from waywell.events.schemas import EventDetail, EventDetailPage, EventPage, EventQuery, EventSummary
+from waywell.events.schemas import (
+    EventDetail,
+    EventDetailPage,
+    EventPage,
+    EventQuery,
+    EventSummary,
+    UnlistedEvent,
+)
 from waywell.geography import build_circle_condition
 from waywell.pagination import CursorId, PageQuery, decode_cursor, fetch_page_by_id, split_page
 from waywell.places.models import Place
@@ -94,12 +101,15 @@ def get_approved_event(event_id: int) -> Event:
     return get_visible_event(event_id, viewer=None)
 
 
-def get_event_details(event_ids: Collection[int]) -> dict[int, EventDetail]:
-    """Map the approved events among `event_ids`, past ones included, to their details."""
-    events = db.session.scalars(
-        select_events().where(Event.id.in_(event_ids), Event.status == EventStatus.APPROVED)
-    )
-    return {event.id: EventDetail.model_validate(event) for event in events}
+def get_saved_events(event_ids: Collection[int]) -> dict[int, EventDetail | UnlistedEvent]:
+    """Map `event_ids`, which were all approved when they were saved, to what a member may see."""
+    events = db.session.scalars(select_events().where(Event.id.in_(event_ids)))
+    return {
+        event.id: EventDetail.model_validate(event)
+        if event.status == EventStatus.APPROVED
+        else UnlistedEvent.model_validate(event)
+        for event in events
+    }
 
 
 def list_proposed_events(proposer: User, query: PageQuery) -> EventDetailPage:

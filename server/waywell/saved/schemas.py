@@ -4,7 +4,7 @@ from datetime import datetime
 
 from pydantic import Field
 
-from waywell.events.schemas import EventDetail
+from waywell.events.schemas import EventDetail, UnlistedEvent
 from waywell.pagination import PageQuery
 from waywell.places.schemas import PlaceDetail
 from waywell.schemas import Id, Schema
@@ -20,6 +20,10 @@ class SavedItemsQuery(PageQuery):
         le=MAX_SAVED_ITEM_COUNT,
         description="The maximum returns every saved item, for offline use.",
     )
+    # Opt-in: an app that predates it discards its offline copy if an item has no `event`.
+    include_unlisted_events: bool = Field(
+        default=False, description="Also return the events that a moderator has taken down."
+    )
 
 
 class SavedItemDetail(TargetReference):
@@ -27,6 +31,9 @@ class SavedItemDetail(TargetReference):
     saved_at: datetime
     place: PlaceDetail | None
     event: EventDetail | None
+    unlisted_event: UnlistedEvent | None = Field(
+        default=None, description="Replaces `event` once a moderator has taken it down."
+    )
 
 
 class SavedItemPage(Schema):

@@ -6,7 +6,8 @@ from sqlalchemy.dialects.postgresql import insert
 from waywell.accounts.models import User
 from waywell.database import db
 from waywell.errors import InvalidInputError
-from waywell.events.service import get_event_details
+from waywell.events.schemas import EventDetail, UnlistedEvent
+from waywell.events.service import get_saved_events
 from waywell.pagination import fetch_page_by_id
 from waywell.places.detail import get_place_details
 from waywell.reviews.target_names import require_public_target
@@ -24,7 +25,10 @@ def list_saved_items(user: User, query: SavedItemsQuery) -> SavedItemPage:
     """The items of `user`, newest first."""
     statement = select(SavedItem).where(SavedItem.user_id == user.id)
     items, next_cursor = fetch_page_by_id(statement, SavedItem.id, query, descending=True)
-    return SavedItemPage(items=build_details(items), next_cursor=next_cursor)
+    details = build_details(items)
+    if not query.include_unlisted_events:
+        details = [detail for detail in details if detail.unlisted_event is None]
+    return SavedItemPage(items=details, next_cursor=next_cursor)
 
 
 def save_item(user: User, target: Target) -> SavedItemDetail:
@@ -55,18 +59,20 @@ def remove_saved_item(user: User, target: Target) -> None:
 
 
 def build_details(items: list[SavedItem]) -> list[SavedItemDetail]:
-    """Leaves out events that a moderator has taken down."""
     places = get_place_details([item.place_id for item in items if item.place_id])
-    events = get_event_details([item.event_id for item in items if item.event_id])
-    return [
-        SavedItemDetail(
-            id=item.id,
-            target_type=item.target_type,
-            target_id=item.target_id,
-            saved_at=item.saved_at,
-            place=places[item.place_id] if item.place_id else None,
-            event=events[item.event_id] if item.event_id else None,
+    events = get_saved_events([item.event_id for item in items if item.event_id])
+    details = []
+    for item in items:
+        event = events[item.event_id] if item.event_id else None
+        details.append(
+            SavedItemDetail(
+                id=item.id,
+                target_type=item.target_type,
+                target_id=item.target_id,
+                saved_at=item.saved_at,
+                place=places[item.place_id] if item.place_id else None,
+                event=event if isinstance(event, EventDetail) else None,
+                unlisted_event=event if isinstance(event, UnlistedEvent) else None,
+            )
         )
-        for item in items
-        if item.place_id in places or item.event_id in events
-    ]
+    return details

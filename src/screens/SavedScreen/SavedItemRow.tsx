@@ -10,6 +10,8 @@ import {matchNeeds} from '@/components/places/matchNeeds';
 import type {CardPlace} from '@/components/places/placeCardContent';
 import {useProfile} from '@/session/useSession';
 
+import {UnlistedEventCard} from './UnlistedEventCard';
+
 const STATUS_WARNINGS = {
   listed: undefined,
   unlisted: 'No longer listed',
@@ -32,12 +34,12 @@ function buildCardPlace(place: PlaceDetail, neededIds: string[]): CardPlace {
 function SavedItemRowView({item}: {item: SavedItemDetail}) {
   const navigation = useNavigation();
   const neededIds = useProfile()?.criteriaIds ?? [];
-  const {place, event, targetType, targetId} = item;
+  const {place, event, unlistedEvent, targetType, targetId} = item;
   const saveButton = (
     <SaveButton
       targetType={targetType}
       targetId={targetId}
-      targetName={place?.name ?? event?.title}
+      targetName={place?.name ?? event?.title ?? unlistedEvent?.title}
     />
   );
 
@@ -53,7 +55,10 @@ function SavedItemRowView({item}: {item: SavedItemDetail}) {
   }
   return (
     <View className="flex-row items-start pr-2">
-      <View className="-mr-4 flex-1">{event && <EventCard event={event} />}</View>
+      <View className="-mr-4 flex-1">
+        {event && <EventCard event={event} />}
+        {unlistedEvent && <UnlistedEventCard event={unlistedEvent} />}
+      </View>
       <View className="pt-2">{saveButton}</View>
     </View>
   );

@@ -9,7 +9,7 @@ import {
   createPlaceDetail,
   createPlaceDetailHandler,
 } from '../../../dev/fakes/api/placeDetailHandlers';
-import {createSavedPlace} from '../../../dev/fakes/api/savedFixtures';
+import {createSavedPlace, createUnlistedEvent} from '../../../dev/fakes/api/savedFixtures';
 import {pressButton} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/render';
 import {createSignedInOptions} from '../../../dev/testing/signedIn';
@@ -24,6 +24,12 @@ function renderSaved(savedItems: SavedItemDetail[], criteriaIds: string[] = []) 
   });
 }
 
+const findUnlistedConcert = () => screen.findByLabelText(/^Relaxed concert\. No longer listed/);
+
+async function openEventsTab() {
+  fireEvent.press((await screen.findAllByRole('button', {name: 'Events'}))[0]!);
+}
+
 afterEach(() => jest.restoreAllMocks());
 
 test('a new member is invited to start searching', async () => {
@@ -36,7 +42,7 @@ test('the Events tab lists no places', async () => {
   renderSaved([createSavedPlace()]);
   await findCafe();
 
-  fireEvent.press(screen.getAllByRole('button', {name: 'Events'})[0]!);
+  await openEventsTab();
 
   expect(await screen.findByText('No saved events yet')).toBeOnTheScreen();
 });
@@ -45,6 +51,29 @@ test('a saved place that left its source says so', async () => {
   renderSaved([createSavedPlace({status: 'unlisted'})]);
 
   expect(await findCafe()).toHaveAccessibleName(/No longer listed/);
+});
+
+test('a saved event that was taken down can be removed', async () => {
+  renderSaved([createSavedPlace(), createUnlistedEvent({id: '2'})]);
+  await findCafe();
+  await openEventsTab();
+
+  await pressButton('Remove Relaxed concert from Saved');
+
+  expect(await screen.findByText('No saved events yet')).toBeOnTheScreen();
+});
+
+test('a saved event that was taken down says so, also after an offline restart', async () => {
+  const {device} = renderSaved([createSavedPlace(), createUnlistedEvent({id: '2'})]);
+  await findCafe();
+  screen.unmount();
+  device.controls.setOnline(false);
+
+  renderApp({route: SAVED_ROUTE, device});
+  await findCafe();
+  await openEventsTab();
+
+  expect(await findUnlistedConcert()).toBeOnTheScreen();
 });
 
 test('an unknown need of a saved place does not count as met', async () => {

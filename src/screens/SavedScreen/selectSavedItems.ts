@@ -1,7 +1,9 @@
 import type {SavedItemDetail, TargetType} from '@/api/generated';
 import {hasEventEnded} from '@/components/events/eventText';
 
-function compareEvents({event: first}: SavedItemDetail, {event: second}: SavedItemDetail): number {
+function compareEvents(firstItem: SavedItemDetail, secondItem: SavedItemDetail): number {
+  const first = firstItem.event ?? firstItem.unlistedEvent;
+  const second = secondItem.event ?? secondItem.unlistedEvent;
   if (!first || !second) {
     return 0;
   }
