@@ -7,35 +7,9 @@ from tests.concurrency import send_concurrently
 from tests.events.factories import create_event
 from tests.places.factories import create_place
 from tests.reviews.factories import create_review
+from tests.reviews.posting import CONTENT, get_ratings, post_review
 from waywell.events.models import EventStatus
 from waywell.reviews.models import ReviewStatus
-
-CONTENT = {"rating": 4, "accessRating": 5, "text": "Level way in, roomy."}
-
-
-@pytest.fixture
-def place_id(app):
-    return create_place().id
-
-
-@pytest.fixture
-def user(app):
-    return create_user()
-
-
-@pytest.fixture
-def headers(user):
-    return create_auth_headers(user)
-
-
-def post_review(client, headers, target_id, **overrides):
-    body = CONTENT | {"targetType": "place", "targetId": str(target_id)} | overrides
-    return client.post("/reviews", json=body, headers=headers)
-
-
-def get_ratings(client, place_id):
-    summary = client.get(f"/reviews?targetType=place&targetId={place_id}").json["summary"]
-    return summary["ratingCount"], summary["ratingAvg"]
 
 
 def test_review_updates_the_place_ratings(client, headers, place_id):
@@ -89,7 +63,9 @@ def test_unchanged_content_is_not_an_edit(client, headers, place_id):
     )
 
 
-@pytest.mark.parametrize("status", [ReviewStatus.REPORTED, ReviewStatus.HIDDEN])
+@pytest.mark.parametrize(
+    "status", [ReviewStatus.REPORTED, ReviewStatus.HIDDEN, ReviewStatus.PENDING]
+)
 def test_edit_never_changes_the_status(client, user, headers, place_id, status):
     review = create_review(user_id=user.id, place_id=place_id, status=status)
 

@@ -96,7 +96,7 @@ def decide_correction(
         Correction,
         correction_id,
         moderator,
-        expected_status=CorrectionStatus.PENDING,
+        expected_statuses=[CorrectionStatus.PENDING],
         new_status=status,
         reject_reason=reject_reason,
     )

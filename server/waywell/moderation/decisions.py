@@ -1,5 +1,6 @@
 """Records a moderator's decision exactly once, for any queue."""
 
+from collections.abc import Collection
 from enum import StrEnum
 from typing import TypeVar
 
@@ -16,12 +17,12 @@ def record_decision(
     row_id: int,
     moderator: User,
     *,
-    expected_status: StrEnum,
+    expected_statuses: Collection[StrEnum],
     new_status: StrEnum,
     reject_reason: str | None = None,
     expected_version: int | None = None,
 ) -> Row:
-    """Move a row from `expected_status` to `new_status`, recording who decided and when.
+    """Move a row from one of `expected_statuses` to `new_status`, recording who decided and when.
 
     The row lock serialises concurrent decisions and edits, so the later one reads the earlier
     one's result and raises `ConflictError`. `expected_version` is compared with the model's
@@ -30,7 +31,7 @@ def record_decision(
     row = db.session.get(model, row_id, with_for_update={"of": model}, populate_existing=True)
     if row is None:
         raise NotFoundError("This has been removed, so there is nothing to decide.")
-    if row.status != expected_status:
+    if row.status not in expected_statuses:
         raise ConflictError("A moderator has already decided on this.", code="already_decided")
     if expected_version is not None and row.version != expected_version:
         raise ConflictError(

@@ -30,7 +30,7 @@ def approve_event(event_id: int, moderator: User, expected_version: int) -> Even
         Event,
         event_id,
         moderator,
-        expected_status=EventStatus.PENDING,
+        expected_statuses=[EventStatus.PENDING],
         new_status=EventStatus.APPROVED,
         expected_version=expected_version,
     )
@@ -45,7 +45,7 @@ def reject_event(
         Event,
         event_id,
         moderator,
-        expected_status=EventStatus.PENDING,
+        expected_statuses=[EventStatus.PENDING],
         new_status=EventStatus.REJECTED,
         reject_reason=reason,
         expected_version=expected_version,
@@ -60,7 +60,7 @@ def take_down_event(event_id: int, moderator: User, reason: str) -> Event:
         Event,
         event_id,
         moderator,
-        expected_status=EventStatus.APPROVED,
+        expected_statuses=[EventStatus.APPROVED],
         new_status=EventStatus.REJECTED,
         reject_reason=reason,
     )

@@ -59,7 +59,7 @@ class QueuedReview(Schema):
 
 class ReportedReview(QueuedReview):
     target_name: str
-    report_count: int
+    report_count: int = Field(description="0 for the replacement of a hidden review.")
 
 
 class ReportedReviewPage(Schema):

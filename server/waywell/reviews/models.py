@@ -19,6 +19,12 @@ class ReviewStatus(StrEnum):
     # Still visible and counted: a report alone silences nobody.
     REPORTED = "reported"
     HIDDEN = "hidden"
+    # The replacement of a hidden review, which only its author sees until a moderator decides.
+    PENDING = "pending"
+
+
+VISIBLE_STATUSES = (ReviewStatus.PUBLISHED, ReviewStatus.REPORTED)
+QUEUED_STATUSES = (ReviewStatus.REPORTED, ReviewStatus.PENDING)
 
 
 class Review(TargetColumns, Decidable, Base):
@@ -30,7 +36,9 @@ class Review(TargetColumns, Decidable, Base):
         UniqueConstraint("user_id", "event_id"),
         Index(None, "place_id", "id"),
         Index(None, "event_id", "id"),
-        Index("ix_review_queue", "id", postgresql_where=sql_text("status = 'reported'")),
+        Index(
+            "ix_review_queue", "id", postgresql_where=sql_text("status IN ('reported', 'pending')")
+        ),
     )
 
     id: Mapped[PrimaryKey]
@@ -66,6 +74,20 @@ class ReviewReport(Base):
     )
     review_version: Mapped[int]
     created_at: Mapped[CreationTime]
+
+
+class ReviewHold(TargetColumns, Base):
+    """Records that a member deleted a hidden or pending review, until they post another."""
+
+    __tablename__ = "review_hold"
+    __table_args__ = (
+        build_target_constraint(),
+        UniqueConstraint("place_id", "user_id"),
+        UniqueConstraint("event_id", "user_id"),
+    )
+
+    id: Mapped[PrimaryKey]
+    user_id: Mapped[int] = mapped_column(ForeignKey("account.id", ondelete="CASCADE"), index=True)
 
 
 class RatingSummary(TargetColumns, Base):

@@ -1,6 +1,6 @@
 """Reading, writing and reporting reviews."""
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import joinedload
 
@@ -16,7 +16,14 @@ from waywell.live.publish import (
 )
 from waywell.pagination import PageQuery, fetch_page_by_id
 from waywell.rate_limits import build_daily_limit, consume_rate_limit
-from waywell.reviews.models import Review, ReviewReport, ReviewStatus
+from waywell.reviews.models import (
+    QUEUED_STATUSES,
+    VISIBLE_STATUSES,
+    Review,
+    ReviewHold,
+    ReviewReport,
+    ReviewStatus,
+)
 from waywell.reviews.schemas import (
     MyReview,
     MyReviewPage,
@@ -32,13 +39,15 @@ from waywell.targets import Target
 
 REVIEW_LIMIT = build_daily_limit("reviews")
 REPORT_LIMIT = build_daily_limit("reports")
+# An app that predates the pending status shows this as the reason why the review is hidden.
+PENDING_REASON = "It replaces a hidden review, so a moderator checks it before it appears."
 
 
 def list_reviews(target: Target, page_query: PageQuery) -> ReviewPage:
     """The visible reviews of `target`, newest first, with its rating summary."""
     require_public_target(target)
     reviews, next_cursor = query_page(
-        page_query, Review.match_target(target), Review.status != ReviewStatus.HIDDEN
+        page_query, Review.match_target(target), Review.status.in_(VISIBLE_STATUSES)
     )
     return ReviewPage(
         items=[ReviewDetail.model_validate(review) for review in reviews],
@@ -48,7 +57,7 @@ def list_reviews(target: Target, page_query: PageQuery) -> ReviewPage:
 
 
 def list_my_reviews(user: User, query: MyReviewsQuery) -> MyReviewPage:
-    """The reviews that `user` wrote, hidden ones included, newest first."""
+    """The reviews that `user` wrote, hidden and pending ones included, newest first."""
     conditions = [Review.user_id == user.id]
     if query.target_type and query.target_id:
         conditions.append(Review.match_target(Target(query.target_type, query.target_id)))
@@ -94,8 +103,19 @@ def create_review(user: User, target: Target, content: ReviewContent) -> MyRevie
             ),
         )
     consume_rate_limit(REVIEW_LIMIT, user.id)
+    # After the insert, which waits for a concurrent deletion and so for its hold.
+    if delete_hold(user, target):
+        review.status, review.reject_reason = ReviewStatus.PENDING, PENDING_REASON
     handle_review_change(review)
     return build_my_reviews([review])[0]
+
+
+def delete_hold(user: User, target: Target) -> bool:
+    """Return whether `user` had a hold on `target`."""
+    statement = delete(ReviewHold).where(
+        ReviewHold.user_id == user.id, ReviewHold.match_target(target)
+    )
+    return db.session.scalar(statement.returning(ReviewHold.id)) is not None
 
 
 def update_review(user: User, review_id: int, content: ReviewContent) -> MyReview:
@@ -112,7 +132,10 @@ def update_review(user: User, review_id: int, content: ReviewContent) -> MyRevie
 
 
 def delete_review(user: User, review_id: int) -> None:
+    """A review that is not visible leaves a hold, so that reposting cannot undo a decision."""
     review = lock_own_review(user, review_id)
+    if review.status not in VISIBLE_STATUSES:
+        db.session.add(ReviewHold(user_id=user.id, **review.target.column_values))
     db.session.delete(review)
     handle_review_change(review)
 
@@ -139,7 +162,7 @@ def handle_review_change(review: Review) -> None:
     publish_update(target_room, Topic.REVIEWS, [review.id])
     if review.user_id is not None:
         publish_update(get_user_room(review.user_id), Topic.MY_REVIEWS, [review.id])
-    if review.status == ReviewStatus.REPORTED:
+    if review.status in QUEUED_STATUSES:
         publish_update(MODERATORS_ROOM, Topic.MODERATION, [review.id])
 
 
@@ -148,9 +171,9 @@ def get_content_values(content: ReviewContent) -> dict[str, object]:
 
 
 def lock_review(user: User, review_id: int) -> Review:
-    """A hidden review exists only for its author."""
+    """A hidden or pending review exists only for its author."""
     review = db.session.get(Review, review_id, with_for_update=True, populate_existing=True)
-    if review is None or (review.status == ReviewStatus.HIDDEN and review.user_id != user.id):
+    if review is None or (review.status not in VISIBLE_STATUSES and review.user_id != user.id):
         raise NotFoundError("This review has been removed.")
     return review
 

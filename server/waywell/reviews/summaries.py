@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from sqlalchemy import select, text
 
 from waywell.database import db
-from waywell.reviews.models import RatingSummary
+from waywell.reviews.models import VISIBLE_STATUSES, RatingSummary
 from waywell.targets import Target, TargetType
 
 # The no-op update locks existing rows.
@@ -23,14 +23,14 @@ RECOMPUTE_SUMMARIES = """
                 count(*) FILTER (WHERE rating = 5)
             ]
             FROM review
-            WHERE review.{column} = summary.{column} AND status <> 'hidden'
+            WHERE review.{column} = summary.{column} AND status = ANY(:visible_statuses)
         ),
         experienced_counts = (
             SELECT coalesce(jsonb_object_agg(criterion_id, reviewer_count), jsonb_build_object())
             FROM (
                 SELECT criterion_id, count(*) AS reviewer_count
                 FROM review, unnest(criteria_experienced) AS criterion_id
-                WHERE review.{column} = summary.{column} AND status <> 'hidden'
+                WHERE review.{column} = summary.{column} AND status = ANY(:visible_statuses)
                 GROUP BY criterion_id
             ) AS counts
         )
@@ -45,7 +45,10 @@ def refresh_rating_summaries(target_type: TargetType, target_ids: Iterable[int])
     concurrent writer has committed.
     """
     db.session.flush()
-    parameters = {"target_ids": sorted(set(target_ids))}
+    parameters = {
+        "target_ids": sorted(set(target_ids)),
+        "visible_statuses": [status.value for status in VISIBLE_STATUSES],
+    }
     for statement in (LOCK_SUMMARIES, RECOMPUTE_SUMMARIES):
         db.session.execute(text(statement.format(column=target_type.column_name)), parameters)
 
