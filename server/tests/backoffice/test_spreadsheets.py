@@ -13,13 +13,14 @@ from waywell.places.models import Place, PlaceStatus
 HEADER = "id,name,category,lat,lon,wheelchair_access\n"
 BAKERY = "1,Marlow Bakery,shop,51.45,-2.58,yes\n"
 DELI = "2,Corner Deli,food_drink,51.46,-2.59,no\n"
+LEGACY_CSV = f"{HEADER}1,Černý kůň,shop,50.08,14.42,yes\n".encode("windows-1250")
 
 
-def upload_file(browser, content, file_name="survey.csv", dataset_name="Survey"):
+def upload_file(browser, content, file_name="survey.csv", dataset_name="Survey", **fields):
     file = BytesIO(content if isinstance(content, bytes) else content.encode())
     page = browser.open("/backoffice/spreadsheets")
     return page.submit(
-        "Upload and preview", {"file": (file, file_name), "dataset_name": dataset_name}
+        "Upload and preview", {"file": (file, file_name), "dataset_name": dataset_name} | fields
     )
 
 
@@ -64,6 +65,18 @@ def test_bad_row_is_shown_with_its_number_and_column(browser):
     page = run_job(upload_file(browser, HEADER + BAKERY + "2,Deli,shop,51.46,-2.59,maybe\n"))
 
     assert "What is wrong 3 wheelchair_access" in page.text
+
+
+def test_undeclared_legacy_encoding_is_refused(browser):
+    assert "Row 2 has letters that are not in" in run_job(upload_file(browser, LEGACY_CSV)).text
+
+
+def test_chosen_encoding_applies_to_the_import(browser):
+    preview_page = run_job(upload_file(browser, LEGACY_CSV, encoding="windows-1250"))
+
+    run_job(preview_page.submit("Import these places"))
+
+    assert list_place_names() == ["Černý kůň"]
 
 
 def test_missing_column_is_named(browser):

@@ -84,8 +84,8 @@ def commit_import(path, **options):
     return summary
 
 
-def read_items(path):
-    with open_records(path) as stream:
+def read_items(path, **options):
+    with open_records(path, **options) as stream:
         return list(stream.items)
 
 

@@ -1,13 +1,21 @@
 """The base class and field types of the back office's forms."""
 
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterator, Mapping
 from contextlib import contextmanager
 from http import HTTPStatus
 from typing import Any, Self
 
 from flask import render_template, request
 from werkzeug.datastructures import CombinedMultiDict, FileStorage, MultiDict
-from wtforms import FileField, Form, HiddenField, IntegerField, StringField, TextAreaField
+from wtforms import (
+    FileField,
+    Form,
+    HiddenField,
+    IntegerField,
+    SelectChoice,
+    StringField,
+    TextAreaField,
+)
 from wtforms.validators import DataRequired, Length, Optional, ValidationError
 from wtforms.widgets import HiddenInput
 
@@ -91,6 +99,10 @@ def build_text_field(
         filters=[normalize_line_breaks if is_multiline else collapse_whitespace],
         description=description,
     )
+
+
+def build_choices(labels: Mapping[Any, str]) -> list[SelectChoice]:
+    return [SelectChoice(str(value), label) for value, label in labels.items()]
 
 
 def require_file(_form: object, field: FileField) -> None:

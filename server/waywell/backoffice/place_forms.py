@@ -1,19 +1,23 @@
 """The forms for a place's details and criteria."""
 
 import json
-from collections.abc import Mapping
 from dataclasses import dataclass
 from typing import Any, Self
 
 from flask import request
 from pydantic import TypeAdapter, ValidationError
 from werkzeug.datastructures import MultiDict
-from wtforms import BooleanField, FloatField, HiddenField, RadioField, SelectChoice, SelectField
+from wtforms import BooleanField, FloatField, HiddenField, RadioField, SelectField
 from wtforms.validators import InputRequired, NumberRange
 from wtforms.widgets import TextInput
 
 from waywell.backoffice.change_labels import DETAIL_LABELS
-from waywell.backoffice.forms import VersionedForm, build_text_field, collapse_whitespace
+from waywell.backoffice.forms import (
+    VersionedForm,
+    build_choices,
+    build_text_field,
+    collapse_whitespace,
+)
 from waywell.errors import InvalidInputError
 from waywell.places.criteria import CRITERIA, CriterionValue
 from waywell.places.editing import DETAIL_FIELD_NAMES, CriterionEntry, StalePlaceError
@@ -80,10 +84,6 @@ class PlaceEditForm(VersionedForm):
     def format_value(self, field_name: str, text: str) -> str:
         choices = getattr(self[field_name], "choices", [])
         return next((choice.label for choice in choices if choice.value == text), text)
-
-
-def build_choices(labels: Mapping[Any, str]) -> list[SelectChoice]:
-    return [SelectChoice(str(value), label) for value, label in labels.items()]
 
 
 class CoordinateField(FloatField):

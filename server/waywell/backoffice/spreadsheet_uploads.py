@@ -27,7 +27,7 @@ SUMMARY_ADAPTER = TypeAdapter(ImportSummary)
 
 
 def create_upload(
-    source: IO[bytes], file_name: str, dataset_name: str, uploader: User
+    source: IO[bytes], file_name: str, dataset_name: str, encoding: str, uploader: User
 ) -> SpreadsheetUpload:
     """Store the file and queue its preview."""
     if PurePath(file_name).suffix.lower() not in SPREADSHEET_SUFFIXES:
@@ -39,6 +39,7 @@ def create_upload(
         uploader_id=uploader.id,
         file_name=file_name,
         dataset_name=dataset_name,
+        encoding=encoding,
         content=source.read(),
     )
     db.session.add(upload)
@@ -129,7 +130,11 @@ def run_import(upload: SpreadsheetUpload, *, is_preview: bool) -> ImportSummary:
         path = Path(directory, "upload").with_suffix(PurePath(upload.file_name).suffix)
         path.write_bytes(upload.content or b"")
         return import_file(
-            path, dataset_name=upload.dataset_name, dry_run=is_preview, force=upload.is_forced
+            path,
+            dataset_name=upload.dataset_name,
+            encoding=upload.encoding,
+            dry_run=is_preview,
+            force=upload.is_forced,
         )
 
 

@@ -12,6 +12,7 @@ from tqdm import tqdm
 from waywell.cities.geonames import count_cities
 from waywell.database import db
 from waywell.errors import ServiceError
+from waywell.imports.encodings import DEFAULT_ENCODING, ENCODING_LABELS, TextEncodingError
 from waywell.imports.export import build_template_xlsx, generate_export_csv, generate_template_csv
 from waywell.imports.pipeline.run import Stage, wait_for_other_imports
 from waywell.imports.service import import_file
@@ -24,6 +25,7 @@ from waywell.imports.summary import (
 
 REPORTED_UNMAPPED_COUNT = 10
 FORCE_HINT = "If those places have really gone, run the import again with --force."
+ENCODING_HINT = "For that, add --encoding windows-1252; --help lists the others."
 
 places_commands = AppGroup("places", help="Import and export places.")
 
@@ -31,9 +33,17 @@ places_commands = AppGroup("places", help="Import and export places.")
 @places_commands.command("import")
 @click.argument("file", type=click.Path(exists=True, dir_okay=False, path_type=Path))
 @click.option("--dataset", help="Identifies the data across imports. Default: the file name.")
+@click.option(
+    "--encoding",
+    type=click.Choice(list(ENCODING_LABELS), case_sensitive=False),
+    default=DEFAULT_ENCODING,
+    help="The text encoding of a CSV file. Default: UTF-8, or what a byte order mark says.",
+)
 @click.option("--dry-run", is_flag=True, help="Report what would change, and change nothing.")
 @click.option("--force", is_flag=True, help=f"Allow removing over {MAX_REMOVED_PERCENT}% of it.")
-def import_places(file: Path, dataset: str | None, dry_run: bool, force: bool) -> None:
+def import_places(
+    file: Path, dataset: str | None, encoding: str, dry_run: bool, force: bool
+) -> None:
     """Import an OpenStreetMap extract (.osm.pbf, .osm), an Acceslibre CSV or a spreadsheet."""
     if count_cities() == 0:
         raise click.ClickException("No cities are loaded. Run `flask cities load` first.")
@@ -54,12 +64,15 @@ def import_places(file: Path, dataset: str | None, dry_run: bool, force: bool) -
             summary = import_file(
                 file,
                 dataset_name=dataset,
+                encoding=encoding,
                 dry_run=dry_run,
                 force=force,
                 report_progress=report_progress,
             )
         except RemovalLimitError as error:
             raise click.ClickException(f"{error.message} {FORCE_HINT}") from error
+        except TextEncodingError as error:
+            raise click.ClickException(f"{file.name}: {error.message} {ENCODING_HINT}") from error
         except ServiceError as error:
             raise click.ClickException(f"{file.name}: {error.message}") from error
         db.session.commit()

@@ -6,6 +6,7 @@ from sqlalchemy import select
 
 from waywell.database import db
 from waywell.errors import InvalidInputError
+from waywell.imports.encodings import DEFAULT_ENCODING
 from waywell.imports.formats import open_records
 from waywell.imports.models import Dataset
 from waywell.imports.pipeline.run import ProgressReporter, run_pipeline
@@ -19,6 +20,7 @@ def import_file(
     path: Path,
     *,
     dataset_name: str | None = None,
+    encoding: str = DEFAULT_ENCODING,
     dry_run: bool = False,
     force: bool = False,
     report_progress: ProgressReporter = lambda _stage, _record_count: None,
@@ -33,7 +35,7 @@ def import_file(
         raise InvalidInputError.for_field(
             "dataset_name", f"Name the dataset in up to {MAX_DATASET_NAME_LENGTH} plain characters."
         )
-    with open_records(path) as stream:
+    with open_records(path, encoding) as stream:
         return run_pipeline(
             stream, name, dry_run=dry_run, force=force, report_progress=report_progress
         )

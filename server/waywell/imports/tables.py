@@ -1,6 +1,7 @@
 """Opens a CSV or XLSX file as a header and numbered rows of text."""
 
 import csv
+import re
 import zlib
 from collections.abc import Callable, Iterable, Iterator
 from contextlib import closing, contextmanager
@@ -11,17 +12,17 @@ from typing import Any, NamedTuple
 from xml.etree.ElementTree import ParseError
 from zipfile import BadZipFile
 
-import charset_normalizer
 import openpyxl
+from charset_normalizer.utils import identify_sig_or_bom
 
+from waywell.imports.encodings import TextEncodingError
 from waywell.imports.records import ImportFileError
 
 HEADER_SEARCH_ROW_COUNT = 50
 MIN_HEADER_SCORE = 4
 DELIMITERS = ",;\t|"
-ENCODINGS = ["utf_8", "utf_16", "cp1252", "cp1251"]
-ENCODING_SAMPLE_BYTES = 4 * 1024 * 1024
-ENCODING_MESSAGE = "This file is not text that we can read. Save it as “CSV UTF-8” or as .xlsx."
+MAX_BYTE_ORDER_MARK_LENGTH = 4
+ESCAPED_BYTE = re.compile("[\udc80-\udcff]")
 WORKBOOK_ERRORS = (BadZipFile, zlib.error, ParseError, KeyError, ValueError, OSError)
 
 # Counts the cells of a row that name a known column.
@@ -60,8 +61,7 @@ def build_table(header: HeaderCandidate, rows: Iterable[list[str]]) -> Table:
 
 
 @contextmanager
-def open_csv(path: Path, score_header: HeaderScorer) -> Iterator[Table]:
-    encoding = detect_encoding(path)
+def open_csv(path: Path, score_header: HeaderScorer, encoding: str) -> Iterator[Table]:
     headers = {
         delimiter: find_header(read_csv_rows(path, encoding, delimiter, strict=False), score_header)
         for delimiter in DELIMITERS
@@ -70,32 +70,27 @@ def open_csv(path: Path, score_header: HeaderScorer) -> Iterator[Table]:
     yield build_table(headers[delimiter], read_csv_rows(path, encoding, delimiter, strict=True))
 
 
-def detect_encoding(path: Path) -> str:
-    with path.open("rb") as file:
-        sample = file.read(ENCODING_SAMPLE_BYTES)
-    if len(sample) == ENCODING_SAMPLE_BYTES:
-        # End at a line break, not in the middle of a character.
-        sample = sample[: max(sample.rfind(b"\n"), sample.rfind(b"\r"))]
-    match = charset_normalizer.from_bytes(sample, cp_isolation=ENCODINGS, threshold=1).best()
-    if match is None:
-        raise ImportFileError(ENCODING_MESSAGE)
-    return match.encoding
-
-
 def read_csv_rows(
     path: Path, encoding: str, delimiter: str, *, strict: bool
 ) -> Iterator[list[str]]:
+    """A byte order mark overrides `encoding`. Only `strict` reports bad bytes and bad quoting."""
+    with path.open("rb") as binary_file:
+        marked_encoding, _ = identify_sig_or_bom(binary_file.read(MAX_BYTE_ORDER_MARK_LENGTH))
     row_count = 0
-    with path.open(encoding=encoding, newline="") as file:
+    # The file is decoded in blocks, so an undecodable byte is escaped until its row is known.
+    errors = "surrogateescape" if strict else "replace"
+    with path.open(encoding=marked_encoding or encoding, errors=errors, newline="") as file:
         lines = (line.removeprefix("\ufeff") for line in file)
         try:
             for cells in csv.reader(
                 lines, delimiter=delimiter, skipinitialspace=True, strict=strict
             ):
+                if ESCAPED_BYTE.search("".join(cells)):
+                    raise TextEncodingError(row_count + 1, encoding)
                 row_count += 1
                 yield cells
         except UnicodeError as error:
-            raise ImportFileError(ENCODING_MESSAGE) from error
+            raise TextEncodingError(row_count + 1, encoding) from error
         except csv.Error as error:
             if strict:
                 raise ImportFileError(

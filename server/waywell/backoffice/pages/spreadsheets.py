@@ -5,17 +5,19 @@ from collections.abc import Iterable
 from apiflask import APIBlueprint
 from flask import Response, flash, redirect, request, stream_with_context, url_for
 from flask.typing import ResponseReturnValue
-from wtforms import BooleanField
+from wtforms import BooleanField, SelectField
 
 from waywell.backoffice import spreadsheet_uploads as uploads
 from waywell.backoffice.access import allow_upload, get_moderator
 from waywell.backoffice.forms import (
     BackOfficeForm,
+    build_choices,
     build_file_field,
     build_text_field,
     render_form_page,
 )
 from waywell.backoffice.paging import get_search_text, select_page
+from waywell.imports.encodings import DEFAULT_ENCODING, ENCODING_LABELS
 from waywell.imports.export import build_template_xlsx, generate_export_csv, generate_template_csv
 from waywell.imports.service import MAX_DATASET_NAME_LENGTH, list_datasets
 from waywell.imports.summary import MAX_REPORTED_PROBLEMS
@@ -39,6 +41,13 @@ class UploadForm(BackOfficeForm):
         description="Place pages credit this name, such as “Bristol City Council survey”. "
         "Use it again to replace that list with a newer file.",
     )
+    encoding = SelectField(
+        "Text encoding",
+        choices=build_choices(ENCODING_LABELS),
+        default=DEFAULT_ENCODING,
+        description="Change this only for a .csv file that is not UTF-8, then check the accents "
+        "in the preview. Excel’s plain CSV is Windows-1252 in Western Europe.",
+    )
 
 
 class ConfirmationForm(BackOfficeForm):
@@ -53,7 +62,11 @@ def list_uploads() -> ResponseReturnValue:
         with form.collect_errors():
             file = form.file.data
             upload = uploads.create_upload(
-                file.stream, file.filename, str(form.dataset_name.data), get_moderator()
+                file.stream,
+                file.filename,
+                str(form.dataset_name.data),
+                form.encoding.data,
+                get_moderator(),
             )
             return redirect(url_for(".show_upload", upload_id=upload.id))
     return render_form_page(

@@ -15,6 +15,7 @@
         <datalist id="datasets">
           {% for dataset in datasets %}<option value="{{ dataset.name }}"></option>{% endfor %}
         </datalist>
+        {{ forms.field(form.encoding) }}
         {{ parts.upload_button("Upload and preview") }}
       {% endcall %}
       {% if page.items %}
