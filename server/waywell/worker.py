@@ -1,5 +1,6 @@
 """Entry point of the job process: `celery -A waywell.worker worker --beat`."""
 
+import logging
 from collections.abc import Callable
 
 from celery.signals import worker_ready
@@ -11,6 +12,8 @@ from waywell.jobs.outgoing_mail import send_due_mail
 from waywell.jobs.queue import TASK_INTERVALS, TaskName, get_celery
 from waywell.tours.processing import process_pending_tours
 
+logger = logging.getLogger(__name__)
+
 flask_app = create_app()
 with flask_app.app_context():
     celery = get_celery()
@@ -19,8 +22,12 @@ with flask_app.app_context():
 def register_task(task_name: TaskName, function: Callable[[], None]) -> None:
     @celery.task(name=task_name.value)
     def run_task() -> None:
-        with flask_app.app_context():
-            function()
+        try:
+            with flask_app.app_context():
+                function()
+        except Exception:
+            # Celery would log the exception's message, which can quote personal data.
+            logger.exception("Task %s failed", task_name.value)
 
 
 register_task(TaskName.SEND_MAIL, send_due_mail)

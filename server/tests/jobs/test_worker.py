@@ -49,6 +49,30 @@ def test_worker_killed_during_a_transcode_still_ends_with_a_playable_tour(app, s
         assert sum(1 for _ in container.decode(video=0)) == 600
 
 
+@pytest.fixture
+def failing_mail_update(app):
+    """Makes the mail task fail with a database error whose message quotes the row."""
+    db.session.execute(
+        text("ALTER TABLE outgoing_mail ADD CONSTRAINT no_attempt CHECK (attempt_count = 0)")
+    )
+    yield
+    db.session.execute(text("ALTER TABLE outgoing_mail DROP CONSTRAINT no_attempt"))
+    db.session.commit()
+
+
+@pytest.mark.usefixtures("failing_mail_update")
+def test_failed_task_is_logged_without_its_exception_message(settings):
+    queue_mail(create_user().id, "Your event", "Write to ada@example.org")
+    db.session.commit()
+
+    with run_worker(settings, celery_broker_url=None) as worker:
+        wait_until(lambda: "CheckViolation" in worker.read_log())
+        log = worker.read_log()
+
+    assert "ada@example.org" not in log
+    assert "Task waywell.send_mail failed" in log
+
+
 @pytest.fixture(autouse=True)
 def delete_broker_rows(app):
     yield
