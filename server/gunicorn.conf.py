@@ -1,5 +1,6 @@
 """Defaults of the web process. gunicorn reads this file from its working directory."""
 
+import gc
 import sys
 
 from gunicorn.arbiter import Arbiter
@@ -15,6 +16,12 @@ graceful_timeout = 10
 accesslog = None
 # Nothing uses it, and two instances would share its default path.
 control_socket_disable = True
+
+
+def post_worker_init(_worker: Worker) -> None:
+    """Exclude the loaded application from full garbage collections, which block every request."""
+    gc.collect()
+    gc.freeze()
 
 
 def worker_exit(arbiter: Arbiter, _worker: Worker) -> None:
