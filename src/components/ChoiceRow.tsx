@@ -2,6 +2,8 @@ import clsx from 'clsx';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
+import {useLayout} from '@/hooks/useLayout';
+
 import {Icon, type IconName} from './Icon';
 import {Pressable} from './Pressable';
 import {Text} from './Text';
@@ -29,15 +31,16 @@ export function ChoiceRow({
   indicator,
   ...props
 }: ChoiceRowProps) {
+  const {isCramped} = useLayout();
   return (
     <Pressable
       label={label}
       accessibilityHint={description}
       aria-checked={isChecked}
       isDimmed={false}
-      className="min-h-12 flex-row items-center gap-3 py-1.5"
+      className={clsx('min-h-12 flex-row items-center py-1.5', isCramped ? 'gap-1' : 'gap-3')}
       {...props}>
-      {icon && <Icon name={icon} color={isChecked ? 'link' : 'secondary'} />}
+      {icon && !isCramped && <Icon name={icon} color={isChecked ? 'link' : 'secondary'} />}
       <View className="flex-1">
         <Text variant={isChecked || props.role === 'switch' ? 'label' : 'body'}>{label}</Text>
         {description && <Text variant="small">{description}</Text>}

@@ -24,12 +24,20 @@ export function DetailPlaceholder({query: {error, refetch}, noun}: DetailPlaceho
       <EmptyState
         illustration="magnifier"
         title={`This ${noun} isn’t available`}
+        isScreenTitle
         message={getErrorMessage(error)}
       />
     );
   }
   if (error) {
-    return <ErrorState title={`This ${noun} didn’t load`} error={error} onRetry={refetch} />;
+    return (
+      <ErrorState
+        title={`This ${noun} didn’t load`}
+        isScreenTitle
+        error={error}
+        onRetry={refetch}
+      />
+    );
   }
   return (
     <Skeleton label={`Loading the ${noun}`}>

@@ -3,11 +3,14 @@ import {View} from 'react-native';
 
 import {Button} from './Button';
 import {Illustration, type IllustrationName} from './Illustration';
+import {ScreenTitle} from './ScreenTitle';
 import {Text} from './Text';
 
 interface EmptyStateProps {
   illustration: IllustrationName;
   title: string;
+  /** The state is the whole screen, so its title takes screen-reader focus. */
+  isScreenTitle?: boolean;
   /** Says what to do next. */
   message?: string;
   action?: {label: string; onPress: () => void};
@@ -16,15 +19,23 @@ interface EmptyStateProps {
 }
 
 /** Does not scroll by itself: put it in `ScrollContent` or a list. */
-export function EmptyState({illustration, title, message, action, children}: EmptyStateProps) {
+export function EmptyState({
+  illustration,
+  title,
+  isScreenTitle,
+  message,
+  action,
+  children,
+}: EmptyStateProps) {
+  const Title = isScreenTitle ? ScreenTitle : Text;
   return (
     <View className="w-full max-w-[420px] items-center self-center px-5 py-10">
       <View className="mb-5 size-32 items-center justify-center rounded-full bg-info-tint">
         <Illustration name={illustration} size={72} />
       </View>
-      <Text variant="title" className="text-center">
+      <Title variant="title" className="text-center">
         {title}
-      </Text>
+      </Title>
       {message && (
         <Text color="secondary" className="mt-2 text-center">
           {message}

@@ -1,13 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 
-import {useAnnouncement} from '@/hooks/useAnnouncement';
-
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';
 import {Screen} from './Screen';
 import {ScrollContent} from './ScrollContent';
-
-const TITLE = 'Sent for review';
 
 interface SentForReviewProps {
   message: string;
@@ -17,11 +13,10 @@ interface SentForReviewProps {
 /** The screen that replaces a form once its content awaits a moderator. */
 export function SentForReview(props: SentForReviewProps) {
   const navigation = useNavigation();
-  useAnnouncement(TITLE);
   return (
     <Screen>
       <ScrollContent className="justify-center pb-14">
-        <EmptyState illustration="partyPopper" title={TITLE} {...props}>
+        <EmptyState illustration="partyPopper" title="Sent for review" isScreenTitle {...props}>
           <Button label="Done" variant="secondary" onPress={() => navigation.goBack()} />
         </EmptyState>
       </ScrollContent>

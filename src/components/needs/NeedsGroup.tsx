@@ -62,7 +62,7 @@ export function NeedsGroup({
               key={criterion.id}
               label={criterion.label}
               description={hasDescriptions ? criterion.description : undefined}
-              icon={isCramped ? undefined : getCriterionIcon(criterion.id)}
+              icon={getCriterionIcon(criterion.id)}
               isChecked={selectedIds.includes(criterion.id)}
               onChange={isChecked => onToggle(criterion.id, isChecked)}
             />

@@ -33,13 +33,14 @@ export function PlaceDetailScreen({route, navigation}: RootScreenProps<'PlaceDet
   }
   const isNotFound = getErrorStatus(query.error) === 404;
   return (
-    <Screen title={query.isError ? 'Place' : undefined} width="page">
+    <Screen width="page">
       <ScrollContent width="page">
         {query.isPending && <PlaceSkeleton />}
         {isNotFound && (
           <EmptyState
             illustration="compass"
             title="We can’t find this place"
+            isScreenTitle
             message="The link may be incomplete or out of date. Try searching for its name."
             action={{
               label: 'Start searching',
@@ -48,7 +49,12 @@ export function PlaceDetailScreen({route, navigation}: RootScreenProps<'PlaceDet
           />
         )}
         {query.isError && !isNotFound && (
-          <ErrorState title="This place didn’t load" error={query.error} onRetry={query.refetch} />
+          <ErrorState
+            title="This place didn’t load"
+            isScreenTitle
+            error={query.error}
+            onRetry={query.refetch}
+          />
         )}
       </ScrollContent>
     </Screen>
