@@ -27,7 +27,8 @@ export default defineConfig({
     },
   },
   projects: [
-    {name: 'flows', testMatch: '*.spec.ts', teardown: 'logs'},
+    {name: 'accounts', testMatch: 'sampleAccounts.setup.ts', teardown: 'logs'},
+    {name: 'flows', testMatch: '*.spec.ts', dependencies: ['accounts']},
     {name: 'logs', testMatch: 'logs.teardown.ts'},
   ],
   webServer: {

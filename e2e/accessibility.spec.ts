@@ -1,45 +1,62 @@
 import type {Page} from '@playwright/test';
+import {readdirSync} from 'node:fs';
+import path from 'node:path';
 
-import {createMember, createModerator} from './support/accounts';
-import {openApp} from './support/preview';
-import {findScreenFaults} from './support/screenAudit';
-import {WALKS, performStep} from './support/screenWalks';
+import {PROJECT_DIRECTORY} from '../dev/runner/stackSettings';
+import {expectFocusRole, expectNoScreenFaults} from './support/screenAudit';
 import {expect, test} from './support/test';
-
-const ACCOUNT_FACTORIES = {visitor: undefined, member: createMember, moderator: createModerator};
+import {WALKS} from './walks';
+import {type Step, performStep, startWalk} from './walks/walk';
 
 const DEVICES = [
   {name: 'default text', viewport: {width: 390, height: 844}, fontScale: 1},
   {name: '200% text at 320 pt', viewport: {width: 320, height: 640}, fontScale: 2},
 ];
 
-async function auditScreen(page: Page, screenName: string, isInPlace = false): Promise<void> {
+async function auditStep(page: Page, {screen, route, control, isInPlace}: Step): Promise<void> {
+  const screenName = screen ?? String(control);
   await expect(page.getByRole('progressbar')).toHaveCount(0);
-  if (!isInPlace) {
-    await expect.soft(page.locator(':focus'), `Focus after ${screenName}`).toHaveRole('heading');
+  if (route) {
+    // React Navigation names the document after the focused route.
+    await expect(page).toHaveTitle(route);
   }
-  expect.soft(await findScreenFaults(page), `Faults after ${screenName}`).toEqual([]);
+  if (!isInPlace) {
+    await expectFocusRole(page, 'heading', screenName);
+  }
+  await expectNoScreenFaults(page, screenName);
 }
 
+async function goBack(page: Page, {screen}: Step): Promise<void> {
+  await page
+    .getByRole('button', {name: /^(Back|Close)$/})
+    .last()
+    .click();
+  if (screen?.endsWith('-sheet')) {
+    await expectFocusRole(page, 'button', `the opener of ${screen}`);
+  }
+}
+
+test.describe.configure({mode: 'parallel'});
+
+test('the walks open every screen', () => {
+  const screenNames = readdirSync(path.join(PROJECT_DIRECTORY, 'src/screens'));
+  const routes = WALKS.flatMap(walk => walk.steps).flatMap(step => step.route ?? []);
+
+  expect(routes.map(route => `${route}Screen`).sort()).toEqual(screenNames.sort());
+});
+
 for (const {name: deviceName, viewport, fontScale} of DEVICES) {
-  const walks = WALKS.filter(walk => fontScale === 1 || !walk.needsDefaultText);
-  for (const {name, roles, isFirstLaunch, steps} of walks) {
-    test(`the ${name} screens are accessible with ${deviceName}`, async ({page}) => {
-      test.slow();
+  for (const walk of WALKS) {
+    test(`the ${walk.name} screens are accessible with ${deviceName}`, async ({page}) => {
       await page.setViewportSize(viewport);
       await page.emulateMedia({reducedMotion: 'reduce'});
-      const token = (await ACCOUNT_FACTORIES[roles[0]]?.())?.token ?? '';
-      await openApp(page, {fontScale, token, onboarded: !isFirstLaunch});
-      await auditScreen(page, 'launch');
+      await startWalk(page, walk, walk.roles[0], {fontScale});
 
-      for (const step of steps) {
+      for (const step of walk.steps) {
         await performStep(page, step);
-        await auditScreen(page, step.screen ?? String(step.control), step.isInPlace);
+        await auditStep(page, step);
         if (step.shouldGoBack) {
-          await page
-            .getByRole('button', {name: /^(Back|Close)$/})
-            .last()
-            .click();
+          await goBack(page, step);
         }
       }
     });

@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 
 import {type Account, createMember, createModerator} from './support/accounts';
-import {getButton, openModeration} from './support/controls';
+import {getButton, openModeration, pressInQueue} from './support/controls';
 import {openApp} from './support/preview';
 import {expect, test} from './support/test';
 
@@ -18,16 +18,6 @@ async function createSuggestedPlace(moderator: Account, name: string): Promise<s
 async function openQueue(page: Page, moderator: Account) {
   await openModeration(page, moderator);
   await page.getByRole('tab', {name: /^Suggestions/}).click();
-}
-
-/** The list draws only the cards near the screen, and the sample suggestions come first. */
-async function pressInQueue(page: Page, name: string) {
-  await expect(async () => {
-    await getButton(page, /^Approve: /)
-      .last()
-      .scrollIntoViewIfNeeded();
-    await getButton(page, name).click({timeout: 1000});
-  }).toPass();
 }
 
 async function sendAndOpenMySuggestions(page: Page) {

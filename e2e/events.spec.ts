@@ -1,8 +1,9 @@
-import type {Locator, Page} from '@playwright/test';
+import type {Page} from '@playwright/test';
 import dayjs from 'dayjs';
 
 import {type Account, createMember, createModerator} from './support/accounts';
-import {getButton, openModeration, openTab} from './support/controls';
+import {getButton, openModeration, openTab, pressInQueue} from './support/controls';
+import {chooseCity, chooseInSheet, enterSchedule, typeAddress} from './support/eventForm';
 import {getDeviceCalls} from './support/preview';
 import {expect, test} from './support/test';
 
@@ -33,36 +34,6 @@ async function openProposalForm(page: Page, title: string): Promise<Account> {
   return member;
 }
 
-/** A sheet traps the keyboard's focus until it has faded out. */
-async function chooseInSheet(page: Page, option: Locator) {
-  await option.click();
-  await expect(page.getByRole('button', {name: 'Close', includeHidden: true})).toHaveCount(0);
-}
-
-async function chooseCity(page: Page, cityName: string) {
-  await page.getByRole('searchbox', {name: 'City'}).fill(cityName);
-  await chooseInSheet(page, getButton(page, new RegExp(`^${cityName},`)).first());
-}
-
-async function typeAddress(page: Page, address: string, cityName: string) {
-  await page.getByRole('radio', {name: 'Type an address'}).click();
-  await getButton(page, /^City:/).click();
-  await chooseCity(page, cityName);
-  await page.getByRole('textbox', {name: 'Address'}).fill(address);
-}
-
-async function enterSchedule(page: Page, date: dayjs.Dayjs, startTime: string, endTime: string) {
-  await getButton(page, /^Start date/).click();
-  await getButton(page, 'Next month').waitFor();
-  const dayButton = getButton(page, date.format('dddd D MMMM YYYY'));
-  while (!(await dayButton.isVisible())) {
-    await getButton(page, 'Next month').click();
-  }
-  await chooseInSheet(page, dayButton);
-  await page.getByRole('textbox', {name: 'Start time'}).fill(startTime);
-  await page.getByRole('textbox', {name: 'End time'}).fill(endTime);
-}
-
 async function sendProposal(page: Page) {
   await getButton(page, 'Send for review').click();
   await expect(page.getByRole('heading', {name: 'Sent for review'})).toBeVisible();
@@ -85,16 +56,6 @@ async function proposeThroughApi(member: Account, title: string, cityName: strin
     cityId: cities.items[0].id,
   };
   await expect(await member.api.post('/events', {data})).toBeOK();
-}
-
-/** The queue renders only the rows near the screen, and the newest is the last. */
-async function scrollToButton(page: Page, name: string) {
-  await page.mouse.move(200, 500);
-  await expect(async () => {
-    await page.mouse.wheel(0, 600);
-    await expect(getButton(page, name)).toBeVisible({timeout: 500});
-  }).toPass({intervals: [0], timeout: 30_000});
-  return getButton(page, name);
 }
 
 test('acceptance check 8: an end before the start is an inline error and is not sent', async ({
@@ -122,7 +83,7 @@ test("acceptance check 9: an approved event appears in its city's list", async (
   await openMyEvents(page, member);
   await expect(page.getByText('Pending', {exact: true})).toBeVisible();
 
-  await (await scrollToButton(moderatorPage, 'Approve: Riverside stroll')).click();
+  await pressInQueue(moderatorPage, 'Approve: Riverside stroll');
 
   await expect(page.getByText('Approved', {exact: true})).toBeVisible();
   await getButton(page, 'Back').click();
@@ -142,7 +103,7 @@ test('acceptance check 10: the proposer sees a rejection and its reason live', a
   await expect(page.getByText('Pending', {exact: true})).toBeVisible();
   await openModeration(moderatorPage, await createModerator());
 
-  await (await scrollToButton(moderatorPage, 'Reject: Second riverside stroll')).click();
+  await pressInQueue(moderatorPage, 'Reject: Second riverside stroll');
   await moderatorPage.getByRole('textbox', {name: 'Reason'}).fill('Duplicate');
   await getButton(moderatorPage, 'Reject with this reason').click();
 

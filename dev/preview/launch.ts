@@ -10,6 +10,8 @@ export interface LaunchOptions {
   token: string;
   /** What follows waywell:// in a link, for example "places/42". */
   path: string;
+  /** False imitates an Android build without a Maps key. */
+  map: boolean;
 }
 
 export interface Launch {

@@ -9,7 +9,7 @@ import {createPreviewDevice} from './device/createPreviewDevice';
 import {applyLaunchOptions, readLaunch} from './launch';
 
 const launch = readLaunch();
-const device = createPreviewDevice();
+const device = createPreviewDevice(launch.parameters.get('map') !== 'false');
 const initialState = applyLaunchOptions(device, launch);
 window.waywellPreview = createPreviewControls(device, launch);
 

@@ -1,5 +1,6 @@
-import {type Role, type Step, WALKS, type Walk} from '../support/screenWalks';
-import {osmFilePath} from './preparedData';
+import {WALKS} from '../walks';
+import type {Role, Step, Walk} from '../walks/walk';
+import {IMPORTED_WALK, osmFilePath} from './importedData';
 
 export const STATES = ['filled', 'offline', 'loading', 'failed', 'empty', 'long-names'] as const;
 
@@ -16,16 +17,6 @@ export interface Capture {
   requestPattern?: RegExp;
 }
 
-export const IMPORTED_WALK: Walk = {
-  name: 'imported',
-  roles: ['member', 'visitor'],
-  steps: [
-    {screen: 'imported-results', control: 'Near me'},
-    {screen: 'imported-map', control: 'Show map', shouldGoBack: true},
-    {screen: 'imported-place', control: / away, /},
-  ],
-};
-
 /** Screens that list what these requests return, and so have an empty state. */
 const LIST_REQUESTS: Record<string, RegExp> = {
   home: /\/api\/(events|articles)\b/,
@@ -34,6 +25,7 @@ const LIST_REQUESTS: Record<string, RegExp> = {
   events: /\/api\/events\?/,
   news: /\/api\/articles\b/,
   saved: /\/api\/saved-items/,
+  'saved-events': /\/api\/saved-items/,
   'my-reviews': /\/api\/reviews\/mine/,
   'my-events': /\/api\/events\/mine/,
   'my-suggestions': /\/api\/corrections\/mine/,
@@ -41,6 +33,7 @@ const LIST_REQUESTS: Record<string, RegExp> = {
   'moderation-reviews': /\/api\/moderation\/reviews/,
   'moderation-suggestions': /\/api\/moderation\/corrections/,
   'city-matches-sheet': /\/api\/cities/,
+  'venue-matches-sheet': /\/api\/places\?/,
 };
 
 const DETAIL_REQUESTS: Record<string, RegExp> = {
@@ -50,13 +43,17 @@ const DETAIL_REQUESTS: Record<string, RegExp> = {
   'review-editor': /\/api\/reviews\/mine/,
   tour: /\.mp4$/,
   event: /\/api\/events\//,
+  'edit-event': /\/api\/events\/\d/,
   article: /\/api\/articles\//,
 };
 
+/** Screens that look the same offline and with long names, or that another screen stands for. */
+const STATIC_SCREEN_PATTERN =
+  /^(onboarding|location|imported|sign-in)-|-(errors|sent|missing|complete|unavailable|none)$/;
+
 function listStates(screen: string, role: Role, walk: Walk): readonly State[] {
   // A visitor's Saved tab makes no request.
-  const isStatic = walk.isFirstLaunch || walk.name === 'visitor';
-  if (role !== walk.roles[0] || walk === IMPORTED_WALK || isStatic) {
+  if (role !== walk.roles[0] || walk.name === 'visitor' || STATIC_SCREEN_PATTERN.test(screen)) {
     return ['filled'];
   }
   if (screen in LIST_REQUESTS) {
@@ -67,12 +64,11 @@ function listStates(screen: string, role: Role, walk: Walk): readonly State[] {
     : ['filled', 'offline', 'long-names'];
 }
 
-function listScreens({launchScreen, steps}: Walk): Pick<Capture, 'screen' | 'steps'>[] {
-  const screens = steps.flatMap((step, index) => {
+function listScreens({steps}: Walk): Pick<Capture, 'screen' | 'steps'>[] {
+  return steps.flatMap((step, index) => {
     const previousSteps = steps.slice(0, index).filter(({shouldGoBack}) => !shouldGoBack);
     return step.screen ? [{screen: step.screen, steps: [...previousSteps, step]}] : [];
   });
-  return launchScreen ? [{screen: launchScreen, steps: []}, ...screens] : screens;
 }
 
 export function listCaptures(): Capture[] {

@@ -10,7 +10,7 @@ export default defineConfig({
   workers: '75%',
   use: {...baseConfig.use, contextOptions: {reducedMotion: 'reduce'}},
   projects: [
-    {name: 'setup', testMatch: 'data.setup.ts'},
+    {name: 'setup', testDir: '..', testMatch: '*.setup.ts'},
     {name: 'screens', testMatch: 'screens.capture.ts', dependencies: ['setup']},
   ],
   webServer: [baseConfig.webServer!].flat().map(server => ({...server, cwd: PROJECT_DIRECTORY})),

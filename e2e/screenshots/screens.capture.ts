@@ -1,12 +1,11 @@
 import type {Page} from '@playwright/test';
-import {readFileSync} from 'node:fs';
 
-import {openApp, updateDevice} from '../support/preview';
-import {performStep} from '../support/screenWalks';
+import {updateDevice} from '../support/preview';
+import {expectFocusRole} from '../support/screenAudit';
 import {expect, test} from '../support/test';
-import {type Capture, IMPORTED_WALK, STATES, listCaptures} from './captures';
+import {performStep, startWalk} from '../walks/walk';
+import {type Capture, STATES, listCaptures} from './captures';
 import {interceptRequests} from './interceptRequests';
-import {IMPORT_POSITION_PATH, TOKENS_PATH, type Tokens} from './preparedData';
 import {captureVariants, selectNames} from './variants';
 
 /** Longer than the search fields' debounce, so that a typed query has been sent. */
@@ -21,19 +20,18 @@ async function waitUntilRendered(page: Page, {state}: Capture): Promise<void> {
 
 async function openScreen(page: Page, capture: Capture): Promise<void> {
   const {walk, role, steps} = capture;
-  const tokens: Tokens = JSON.parse(readFileSync(TOKENS_PATH, 'utf8'));
   await interceptRequests(page, capture);
-  await openApp(page, {
-    token: tokens[role],
-    onboarded: !walk.isFirstLaunch,
-    ...(walk === IMPORTED_WALK && {position: readFileSync(IMPORT_POSITION_PATH, 'utf8')}),
-  });
+  await startWalk(page, walk, role);
   await page.getByRole('heading').first().waitFor();
   await waitUntilRendered(page, capture);
   for (const step of steps) {
     await performStep(page, step);
   }
   await waitUntilRendered(page, capture);
+  // A page about one item has no heading until the item has loaded.
+  if (!steps.at(-1)?.isInPlace && capture.state !== 'loading') {
+    await expectFocusRole(page, 'heading', capture.screen);
+  }
 }
 
 const states = selectNames('SCREENSHOT_STATES', [...STATES]);

@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import {PROJECT_DIRECTORY} from '../../dev/runner/stackSettings';
 import {updateDevice} from '../support/preview';
+import {expectNoScreenFaults} from '../support/screenAudit';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dist/screenshots');
 const LAYOUT_DELAY_MS = 250;
@@ -49,10 +50,11 @@ async function applyVariant(page: Page, variant: Variant): Promise<void> {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
 }
 
-/** Writes the open screen as `<variant>/<fileName>.png` for each selected variant. */
+/** Writes the open screen as `<variant>/<fileName>.png` for each selected variant, and audits it. */
 export async function captureVariants(page: Page, fileName: string): Promise<void> {
   for (const variantName of variantNames) {
     await applyVariant(page, VARIANTS[variantName]);
     await page.screenshot({path: path.join(OUTPUT_DIRECTORY, variantName, `${fileName}.png`)});
+    await expectNoScreenFaults(page, `${variantName}/${fileName}`);
   }
 }

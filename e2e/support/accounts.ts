@@ -26,6 +26,10 @@ function createApiContext(headers: Record<string, string>) {
   return request.newContext({baseURL: stack.apiUrl, extraHTTPHeaders: headers});
 }
 
+export function createAuthorizedApi(token: string): Promise<APIRequestContext> {
+  return createApiContext({Authorization: `Bearer ${token}`});
+}
+
 /** Signs in with the code from a real SMTP delivery. A new address gets an account. */
 export async function signInThroughApi(email: string): Promise<Pick<Account, 'token' | 'api'>> {
   const visitorApi = await createApiContext(createClientHeaders());
@@ -35,7 +39,7 @@ export async function signInThroughApi(email: string): Promise<Pick<Account, 'to
   const response = await visitorApi.post('/auth/verify', {data: {email, code}});
   await expect(response).toBeOK();
   const {token} = await response.json();
-  return {token, api: await createApiContext({Authorization: `Bearer ${token}`})};
+  return {token, api: await createAuthorizedApi(token)};
 }
 
 export async function createMember(displayName = 'Sam Tester'): Promise<Account> {

@@ -1,4 +1,4 @@
-import type {Locator, Page} from '@playwright/test';
+import {type Locator, type Page, expect} from '@playwright/test';
 
 import type {Account} from './accounts';
 import {openApp} from './preview';
@@ -16,4 +16,14 @@ export async function openTab(page: Page, account: Account, tabName: string): Pr
 export async function openModeration(page: Page, moderator: Account): Promise<void> {
   await openTab(page, moderator, 'Profile');
   await getButton(page, /^Moderation/).click();
+}
+
+/** The queue renders only the rows near the screen, and the newest is the last. */
+export async function pressInQueue(page: Page, name: string): Promise<void> {
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(getButton(page, name)).toBeVisible({timeout: 500});
+  }).toPass({intervals: [0], timeout: 30_000});
+  await getButton(page, name).click();
 }

@@ -3,11 +3,10 @@ import type {Page} from '@playwright/test';
 import type {LaunchOptions} from '../../dev/preview/launch';
 import type {PreviewControls, PreviewSettings} from '../../dev/preview/previewControls';
 
+export type AppOptions = Partial<LaunchOptions & PreviewSettings>;
+
 /** Opens the app past onboarding, in Bristol with location allowed. `page.reload()` restarts it. */
-export async function openApp(
-  page: Page,
-  options: Partial<LaunchOptions & PreviewSettings> = {},
-): Promise<void> {
+export async function openApp(page: Page, options: AppOptions = {}): Promise<void> {
   const parameters = Object.entries({onboarded: true, ...options}).map(([name, value]) => [
     name,
     String(value),

@@ -44,7 +44,7 @@ function pickPhoto(): Promise<PickedPhoto | null> {
   });
 }
 
-function moveFocus(instance: HostInstance): void {
+function moveBrowserFocus(instance: HostInstance): void {
   // On a phone, screen-reader focus does not take the keyboard from a field.
   const isTyping = document.activeElement?.matches('input, textarea');
   if (instance instanceof HTMLElement && !isTyping) {
@@ -56,14 +56,20 @@ function moveFocus(instance: HostInstance): void {
 }
 
 /** The in-memory device, with browser versions of the parts that persist or draw. */
-export function createPreviewDevice(): FakeDevice {
-  const device = createFakeDevice({apiUrl: window.location.origin + API_PATH});
+export function createPreviewDevice(isMapAvailable: boolean): FakeDevice {
+  const device = createFakeDevice({apiUrl: window.location.origin + API_PATH, isMapAvailable});
   return {
     ...device,
     storage,
     tokenStorage,
     photoPicker: {pickPhoto},
-    accessibility: {...device.accessibility, moveFocus},
+    accessibility: {
+      ...device.accessibility,
+      moveFocus: instance => {
+        device.accessibility.moveFocus(instance);
+        moveBrowserFocus(instance);
+      },
+    },
     MapView: PreviewMapView,
     VideoSurface: PreviewVideoSurface,
   };
