@@ -1,4 +1,4 @@
-import {act, screen, userEvent} from '@testing-library/react-native';
+import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 
 import type {
   ApproveEventData,
@@ -13,6 +13,7 @@ import type {
   RejectReviewData,
   ReportedReview,
 } from '@/api/generated';
+import {PROFILE_KEY} from '@/api/memberQueries';
 import {MODERATION_KEY} from '@/api/moderationQueries';
 
 import {FakeApiError, defineHandler} from '../../../dev/fakes/api/createFakeApi';
@@ -180,9 +181,9 @@ test('at large text sizes, the queue is chosen in a sheet', async () => {
 });
 
 test('a member sees no queue', async () => {
-  renderComponent(<ModerationScreen />, createSignedInOptions());
+  const {queryClient} = renderComponent(<ModerationScreen />, createSignedInOptions());
 
-  expect(
-    await screen.findByRole('heading', {name: 'This is for moderators only'}),
-  ).toBeOnTheScreen();
+  await waitFor(() => expect(queryClient.getQueryData(PROFILE_KEY)).toBeDefined());
+
+  expect(screen.getByRole('heading', {name: 'This is for moderators only'})).toBeOnTheScreen();
 });
