@@ -1,3 +1,4 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
 import type {UseQueryResult} from '@tanstack/react-query';
 import {View} from 'react-native';
 
@@ -7,10 +8,14 @@ import {EmptyState} from './EmptyState';
 import {ErrorState} from './ErrorState';
 import {Skeleton} from './Skeleton';
 
+const LIST_TABS = {
+  event: {label: 'See other events', screen: 'Events'},
+  article: {label: 'See the latest news', screen: 'News'},
+} as const;
+
 interface DetailPlaceholderProps {
   query: Pick<UseQueryResult, 'error' | 'refetch'>;
-  /** For example "event". */
-  noun: string;
+  noun: keyof typeof LIST_TABS;
 }
 
 export function isNotFoundError(error: unknown): boolean {
@@ -19,13 +24,16 @@ export function isNotFoundError(error: unknown): boolean {
 
 /** What a page about one item shows until it has the item: loading, not found or failed. */
 export function DetailPlaceholder({query: {error, refetch}, noun}: DetailPlaceholderProps) {
+  const navigation = useNavigation();
   if (isNotFoundError(error)) {
+    const {label, screen} = LIST_TABS[noun];
     return (
       <EmptyState
         illustration="magnifier"
         title={`This ${noun} isn’t available`}
         isScreenTitle
         message={getErrorMessage(error)}
+        action={{label, onPress: () => navigation.dispatch(StackActions.popTo('Tabs', {screen}))}}
       />
     );
   }
