@@ -26,7 +26,8 @@ const offlineSimulation: Plugin = {
   },
 };
 
-const logger = createLogger('warn');
+const LOG_LEVEL = 'warn';
+const logger = createLogger(LOG_LEVEL);
 const logError = logger.error;
 // A reload or the offline control closes the app's socket, which the proxy reports as a failure.
 logger.error = (message, options) => {
@@ -36,6 +37,7 @@ logger.error = (message, options) => {
 };
 
 export default defineConfig({
+  logLevel: LOG_LEVEL,
   customLogger: logger,
   root: import.meta.dirname,
   cacheDir: path.join(PROJECT_DIRECTORY, 'node_modules/.vite'),
@@ -64,6 +66,7 @@ export default defineConfig({
     // The app is one bundle here, as it is on a phone.
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: {
+      checks: {bundlerTimings: false},
       input: ['index.html', 'app.html'].map(page => path.join(import.meta.dirname, page)),
     },
   },

@@ -25,13 +25,7 @@ runStack(settings, console.log, async processes => {
   startMailServer(settings, mail =>
     console.log(`\n[mail] To ${mail.recipient}: ${mail.subject}\n${mail.text}`),
   );
-  processes.start(
-    buildViteCommand(settings, [
-      `--port=${settings.previewPort}`,
-      '--strictPort',
-      '--logLevel=warn',
-    ]),
-  );
+  processes.start(buildViteCommand(settings, [`--port=${settings.previewPort}`, '--strictPort']));
   if (!options['no-metro']) {
     processes.start({
       name: 'metro',

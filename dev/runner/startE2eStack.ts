@@ -19,7 +19,7 @@ runStack(settings, writeLine, async processes => {
   await createDatabase(settings);
   startMailServer(settings);
   await Promise.all([
-    processes.run(buildViteCommand(settings, ['build', outputArg, '--logLevel=error'])),
+    processes.run(buildViteCommand(settings, ['build', outputArg])),
     populateDatabase(settings, processes).then(() => startServer(settings, processes, 2)),
   ]);
   // Playwright waits for the preview, so it starts last.
