@@ -95,7 +95,7 @@ function findVisibleElements(selector: string): HTMLElement[] {
 }
 
 /** Lists the faults of the top screen or sheet: bad controls, and text that is cut off or split. */
-async function findScreenFaults(page: Page): Promise<string[]> {
+export async function findScreenFaults(page: Page): Promise<string[]> {
   const controls = await page.evaluateHandle(findVisibleElements, CONTROL_SELECTOR);
   const controlFaults = await controls.evaluate(findControlFaults, MINIMUM_TARGET_SIZE);
   const texts = await page.evaluateHandle(findVisibleElements, TEXT_SELECTOR);
