@@ -21,7 +21,9 @@ def read_app_colors(theme_name):
 
 @pytest.mark.parametrize(("theme_name", "block_index"), [("light", 0), ("dark", 1)])
 def test_stylesheet_has_the_apps_colors(theme_name, block_index):
-    blocks = re.findall(r":root {(.*?)}", (STATIC_DIRECTORY / "waywell.css").read_text(), re.S)
+    blocks = re.findall(
+        r":root {(.*?)}", (STATIC_DIRECTORY / "css/shared/tokens.css").read_text(), re.S
+    )
 
     colors = dict(re.findall(r"--([\w-]+): (#\w+);", blocks[block_index]))
 
@@ -39,8 +41,8 @@ def test_every_category_and_criterion_has_an_icon():
 
 def test_static_file_is_cached_under_a_url_that_holds_its_digest(app, client):
     with app.test_request_context():
-        url = url_for("static", filename="waywell.css")
+        url = url_for("static", filename="css/shared/tokens.css")
 
     with client.get(url) as response:
-        assert re.fullmatch(r"/static/waywell\.css\?v=[0-9a-f]{10}", url)
+        assert re.fullmatch(r"/static/css/shared/tokens\.css\?v=[0-9a-f]{10}", url)
         assert response.headers["Cache-Control"] == "public, max-age=2592000"

@@ -43,7 +43,7 @@ class Scenario:
             "event_id": create_event(proposer_id=owner.id, status=EventStatus.PENDING).id,
             "article_id": create_article().id,
             "file_name": photo.url.rpartition("/")[2],
-            "filename": "waywell.css",
+            "filename": "favicon.svg",
         }
 
     def build_path(self, rule):

@@ -1,16 +1,16 @@
 """The base class and field types of the back office's forms."""
 
-from collections.abc import Callable, Iterator, Mapping
+from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
 from http import HTTPStatus
 from typing import Any, Self
 
-from flask import render_template, request
+from flask import flash, redirect, render_template, request, url_for
+from flask.typing import ResponseReturnValue
 from werkzeug.datastructures import CombinedMultiDict, FileStorage, MultiDict
 from wtforms import (
     FileField,
     Form,
-    HiddenField,
     IntegerField,
     SelectChoice,
     StringField,
@@ -64,6 +64,13 @@ def render_form_page(
 ) -> tuple[str, HTTPStatus]:
     page = render_template(f"backoffice/{template_name}", form=form, **context)
     return page, form.error_status if form.errors else HTTPStatus.OK
+
+
+def redirect_with_confirmation(
+    confirmation: str, endpoint: str, **values: Any
+) -> ResponseReturnValue:
+    flash(confirmation)
+    return redirect(url_for(endpoint, **values))
 
 
 def collapse_whitespace(text: str | None) -> str | None:
@@ -139,26 +146,3 @@ class VersionedForm(BackOfficeForm):
     def set_version(self, version: int) -> None:
         """After a conflict has been shown, let the next save go through."""
         self.version.raw_data, self.version.data = None, version
-
-
-class DescriptionForm(BackOfficeForm):
-    """Edits the text alternative of a photo or a tour. A subclass declares `description`."""
-
-    description: StringField
-    expected_description = HiddenField(default="")
-
-    def save_edit(self, describe: Callable[[str, str], None]) -> bool:
-        """Call `describe(description, expected_description)` on a valid submission.
-
-        Return whether it was saved.
-        """
-        if self.validate_submission():
-            with self.collect_errors():
-                describe(str(self.description.data), str(self.expected_description.data))
-                return True
-        return False
-
-    def prefill(self, saved_description: str) -> None:
-        """A refused submission keeps its own text."""
-        if not self.errors:
-            self.description.data = saved_description

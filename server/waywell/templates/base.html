@@ -1,3 +1,4 @@
+{% from "macros/assets.html" import stylesheets %}
 <!doctype html>
 <html lang="en-GB">
   <head>
@@ -5,7 +6,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <title>{% block title %}{% endblock %} · {% block site_name %}Waywell{% endblock %}</title>
     <link rel="icon" href="{{ url_for('static', filename='favicon.svg') }}" type="image/svg+xml">
-    <link rel="stylesheet" href="{{ url_for('static', filename='waywell.css') }}">
+    {{ stylesheets("shared", ["tokens", "elements", "layout", "components", "forms"]) }}
     {% block head %}{% endblock %}
   </head>
   <body class="{% block body_class %}{% endblock %}">

@@ -3,7 +3,7 @@
 from http import HTTPStatus
 
 from apiflask import APIBlueprint
-from flask import flash, redirect, render_template, request, url_for
+from flask import render_template, request
 from flask.typing import ResponseReturnValue
 from werkzeug.datastructures import FileStorage
 
@@ -12,7 +12,7 @@ from waywell.articles.markdown import render_markdown
 from waywell.articles.models import Article
 from waywell.backoffice.access import allow_upload, get_moderator
 from waywell.backoffice.article_form import ArticleForm
-from waywell.backoffice.forms import render_form_page
+from waywell.backoffice.forms import redirect_with_confirmation, render_form_page
 from waywell.backoffice.paging import build_cursor_page, get_cursor_query
 from waywell.database import db
 from waywell.media.models import Media
@@ -41,8 +41,11 @@ def edit_article(article_id: int | None = None) -> ResponseReturnValue:
             image = resolve_image(form, article)
             if not form.errors and action != "preview":
                 saved_article = save_article(form.get_content(image), article, form.version.data)
-                flash(apply_action(action, saved_article, form))
-                return redirect(url_for(".edit_article", article_id=saved_article.id))
+                return redirect_with_confirmation(
+                    apply_action(action, saved_article, form),
+                    ".edit_article",
+                    article_id=saved_article.id,
+                )
 
     is_stale = form.error_status == HTTPStatus.CONFLICT
     if article and is_stale:

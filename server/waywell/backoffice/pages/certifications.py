@@ -1,9 +1,10 @@
 """Certified places that need a moderator's attention."""
 
 from apiflask import APIBlueprint
-from flask import flash, redirect, render_template, url_for
+from flask import render_template
 from flask.typing import ResponseReturnValue
 
+from waywell.backoffice.forms import redirect_with_confirmation
 from waywell.backoffice.paging import load_page, select_page
 from waywell.backoffice.place_queries import select_old_certifications
 from waywell.imports import differences
@@ -28,5 +29,7 @@ def list_import_differences() -> ResponseReturnValue:
 @blueprint.post("/differences/<id:difference_id>/dismiss")
 def dismiss_difference(difference_id: int) -> ResponseReturnValue:
     differences.dismiss_difference(difference_id)
-    flash("Difference dismissed. It comes back only if the source changes again.")
-    return redirect(url_for(".list_import_differences"))
+    return redirect_with_confirmation(
+        "Difference dismissed. It comes back only if the source changes again.",
+        ".list_import_differences",
+    )

@@ -1,11 +1,16 @@
 """Find an approved event and take it down."""
 
 from apiflask import APIBlueprint
-from flask import flash, redirect, render_template, url_for
+from flask import render_template
 from flask.typing import ResponseReturnValue
 
 from waywell.backoffice.access import get_moderator
-from waywell.backoffice.forms import BackOfficeForm, build_text_field, render_form_page
+from waywell.backoffice.forms import (
+    BackOfficeForm,
+    build_text_field,
+    redirect_with_confirmation,
+    render_form_page,
+)
 from waywell.backoffice.paging import build_cursor_page, get_cursor_query, get_search_text
 from waywell.events.schemas import EventDetail
 from waywell.events.service import get_visible_event, search_upcoming_events
@@ -42,7 +47,6 @@ def show_event(event_id: int) -> ResponseReturnValue:
     if form.validate_submission():
         with form.collect_errors():
             event = take_down_event(event_id, get_moderator(), str(form.reason.data))
-            flash(f"“{event.title}” was taken down.")
-            return redirect(url_for(".list_events"))
+            return redirect_with_confirmation(f"“{event.title}” was taken down.", ".list_events")
     event_detail = EventDetail.model_validate(get_visible_event(event_id, get_moderator()))
     return render_form_page("events/event.html", form, event=event_detail)

@@ -1,13 +1,13 @@
 """Certify a place, withdraw its certification, close it and reopen it."""
 
 from apiflask import APIBlueprint
-from flask import flash, redirect, request, url_for
+from flask import request
 from flask.typing import ResponseReturnValue
 from wtforms import DateField
 from wtforms.validators import DataRequired
 
 from waywell.backoffice.access import get_moderator
-from waywell.backoffice.forms import VersionedForm, render_form_page
+from waywell.backoffice.forms import VersionedForm, redirect_with_confirmation, render_form_page
 from waywell.backoffice.place_queries import get_facts
 from waywell.errors import InvalidInputError
 from waywell.places import editing
@@ -41,8 +41,9 @@ def edit_status(place_id: int) -> ResponseReturnValue:
     action = request.form.get("action")
     if request.method == "POST" and (action != "certify" or form.validate()):
         with form.collect_errors():
-            flash(apply_action(place_id, action, form))
-            return redirect(url_for(".edit_status", place_id=place_id))
+            return redirect_with_confirmation(
+                apply_action(place_id, action, form), ".edit_status", place_id=place_id
+            )
     # This page shows the place as it is now, so the next submission is not stale.
     form.set_version(place.version)
     return render_form_page(

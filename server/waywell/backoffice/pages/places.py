@@ -1,11 +1,11 @@
 """Find, create and edit places, and read their history."""
 
 from apiflask import APIBlueprint
-from flask import flash, redirect, render_template, request, url_for
+from flask import render_template, request
 from flask.typing import ResponseReturnValue
 
 from waywell.backoffice.access import get_moderator
-from waywell.backoffice.forms import render_form_page
+from waywell.backoffice.forms import redirect_with_confirmation, render_form_page
 from waywell.backoffice.paging import get_search_text, select_page
 from waywell.backoffice.place_forms import (
     CriteriaForm,
@@ -42,8 +42,9 @@ def create_place() -> ResponseReturnValue:
             details = editing.PlaceDetails(**form.get_details())
             reject_duplicate_place(details)
             place = editing.create_place(details, author=get_moderator())
-            flash("Place added. Now record which needs it meets.")
-            return redirect(url_for(".edit_criteria", place_id=place.id))
+            return redirect_with_confirmation(
+                "Place added. Now record which needs it meets.", ".edit_criteria", place_id=place.id
+            )
     return render_form_page("places/new.html", form)
 
 
@@ -68,8 +69,11 @@ def save_details(place_id: int) -> ResponseReturnValue:
         except editing.StalePlaceError as error:
             form = form.rebase(place, read_detail_values(place), error)
         else:
-            flash("Details saved." if values else "Nothing had changed.")
-            return redirect(url_for(".edit_details", place_id=place_id))
+            return redirect_with_confirmation(
+                "Details saved." if values else "Nothing had changed.",
+                ".edit_details",
+                place_id=place_id,
+            )
     return render_form_page("places/details.html", form, place=place)
 
 
@@ -93,8 +97,11 @@ def save_criteria(place_id: int) -> ResponseReturnValue:
         except editing.StalePlaceError as error:
             form = form.rebase(place, read_criteria_values(get_facts(place_id)), error)
         else:
-            flash("Needs saved." if entries else "Nothing had changed.")
-            return redirect(url_for(".edit_criteria", place_id=place_id))
+            return redirect_with_confirmation(
+                "Needs saved." if entries else "Nothing had changed.",
+                ".edit_criteria",
+                place_id=place_id,
+            )
     return render_criteria_page(form, place_id)
 
 

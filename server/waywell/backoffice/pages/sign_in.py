@@ -6,7 +6,12 @@ from flask.typing import ResponseReturnValue
 
 from waywell.accounts.sign_in import request_code, verify_code
 from waywell.backoffice.access import end_session, start_session
-from waywell.backoffice.forms import BackOfficeForm, build_text_field, render_form_page
+from waywell.backoffice.forms import (
+    BackOfficeForm,
+    build_text_field,
+    redirect_with_confirmation,
+    render_form_page,
+)
 
 blueprint = APIBlueprint("sign_in", __name__, enable_openapi=False)
 
@@ -53,5 +58,4 @@ def enter_code() -> ResponseReturnValue:
 @blueprint.post("/sign-out")
 def sign_out() -> ResponseReturnValue:
     end_session()
-    flash("You are signed out.")
-    return redirect(url_for(".enter_email"))
+    return redirect_with_confirmation("You are signed out.", ".enter_email")

@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 
 from apiflask import APIBlueprint
-from flask import Response, flash, redirect, request, stream_with_context, url_for
+from flask import Response, redirect, request, stream_with_context, url_for
 from flask.typing import ResponseReturnValue
 from wtforms import BooleanField, SelectField
 
@@ -14,6 +14,7 @@ from waywell.backoffice.forms import (
     build_choices,
     build_file_field,
     build_text_field,
+    redirect_with_confirmation,
     render_form_page,
 )
 from waywell.backoffice.paging import get_search_text, select_page
@@ -86,8 +87,9 @@ def show_upload(upload_id: int) -> ResponseReturnValue:
                 uploads.confirm_upload(upload_id, is_forced=form.is_forced.data)
                 return redirect(url_for(".show_upload", upload_id=upload_id))
             uploads.discard_upload(upload_id)
-            flash("Upload discarded. Nothing was changed.")
-            return redirect(url_for(".list_uploads"))
+            return redirect_with_confirmation(
+                "Upload discarded. Nothing was changed.", ".list_uploads"
+            )
     upload = uploads.get_upload(upload_id)
     return render_form_page(
         "spreadsheets/upload.html",

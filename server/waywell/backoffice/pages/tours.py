@@ -3,15 +3,16 @@
 from functools import partial
 
 from apiflask import APIBlueprint
-from flask import flash, redirect, url_for
+from flask import url_for
 from flask.typing import ResponseReturnValue
 
 from waywell.backoffice import place_media
 from waywell.backoffice.access import allow_upload, get_moderator
+from waywell.backoffice.description_form import DescriptionForm
 from waywell.backoffice.forms import (
-    DescriptionForm,
     build_file_field,
     build_text_field,
+    redirect_with_confirmation,
     render_form_page,
 )
 from waywell.media.service import MAX_VIDEO_BYTES
@@ -25,6 +26,8 @@ blueprint = APIBlueprint(
 
 
 class TourDescriptionForm(DescriptionForm):
+    tab = "360° tour"
+    noun = "tour"
     description = build_text_field(
         "Description",
         5000,
@@ -58,7 +61,7 @@ def show_tours(place_id: int) -> ResponseReturnValue:
             place_media.add_tour(
                 place_id, form.file.data.stream, str(form.description.data), get_moderator()
             )
-            return redirect_to_tours(place_id, "Video uploaded.")
+            return redirect_with_confirmation("Video uploaded.", ".show_tours", place_id=place_id)
     return render_form_page("places/tours.html", form, place=place, tours=tours)
 
 
@@ -67,18 +70,14 @@ def edit_tour(place_id: int, tour_id: int) -> ResponseReturnValue:
     form = TourDescriptionForm.from_request()
     describe = partial(place_media.describe_tour, place_id, tour_id, author=get_moderator())
     if form.save_edit(describe):
-        return redirect_to_tours(place_id, "Description saved.")
+        return redirect_with_confirmation("Description saved.", ".show_tours", place_id=place_id)
     tour = get_tour(place_id, tour_id)
-    form.prefill(tour.description)
-    return render_form_page("places/tour.html", form, place=get_place(place_id), tour=tour)
+    removal_url = url_for(".remove_tour", place_id=place_id, tour_id=tour_id)
+    picture_url = tour.video.thumbnail_url if tour.video else None
+    return form.render_page(place_id, tour.description, picture_url, removal_url)
 
 
 @blueprint.post("/<id:tour_id>/remove")
 def remove_tour(place_id: int, tour_id: int) -> ResponseReturnValue:
     place_media.remove_tour(place_id, tour_id, get_moderator())
-    return redirect_to_tours(place_id, "Tour removed.")
-
-
-def redirect_to_tours(place_id: int, confirmation: str) -> ResponseReturnValue:
-    flash(confirmation)
-    return redirect(url_for(".show_tours", place_id=place_id))
+    return redirect_with_confirmation("Tour removed.", ".show_tours", place_id=place_id)

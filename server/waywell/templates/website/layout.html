@@ -1,8 +1,9 @@
 {% extends "base.html" %}
+{% from "macros/assets.html" import stylesheets %}
 {% from "macros/components.html" import wordmark %}
 
 {% block head %}
-  <link rel="stylesheet" href="{{ url_for('static', filename='website.css') }}">
+  {{ stylesheets("website", ["frame", "search", "disclosure", "cards", "detail"]) }}
   <script type="module" src="{{ url_for('static', filename='near-me.js') }}"></script>
   {% block metadata %}{% endblock %}
 {% endblock %}

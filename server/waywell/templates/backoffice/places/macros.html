@@ -1,5 +1,6 @@
 {% import "macros/components.html" as ui %}
 {% import "macros/forms.html" as forms %}
+{% import "backoffice/macros.html" as parts with context %}
 
 {% macro detail_fields(form) -%}
   <h2>About</h2>
@@ -34,7 +35,13 @@
   {% endif %}
 {%- endmacro %}
 
-{% macro description_fields(form, saved_description, row_count) -%}
-  {{ form.expected_description(value=saved_description) }}
-  {{ forms.field(form.description, rows=row_count) }}
+{# Uploads a photo or a tour with its description. Import with context. #}
+{% macro media_upload_form(form, heading, button_label) -%}
+  {% call parts.post_form(has_file=true, class="card stack", is_protected=true) %}
+    <h2>{{ heading }}</h2>
+    {{ forms.error_summary(form) }}
+    {{ forms.field(form.file) }}
+    {{ forms.field(form.description, rows=5) }}
+    {{ parts.upload_button(button_label) }}
+  {% endcall %}
 {%- endmacro %}

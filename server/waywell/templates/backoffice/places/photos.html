@@ -1,4 +1,5 @@
 {% extends "backoffice/places/layout.html" %}
+{% from "backoffice/places/macros.html" import media_upload_form with context %}
 {% set tab = "Photos" %}
 
 {% block tab_content %}
@@ -25,12 +26,6 @@
     {% else %}
       {{ ui.empty_state("image-outline", "No photos yet", "Start with the entrance: it tells people the most.") }}
     {% endif %}
-    {% call parts.post_form(has_file=true, class="card stack", is_protected=true) %}
-      <h2>Add a photo</h2>
-      {{ forms.error_summary(form) }}
-      {{ forms.field(form.file) }}
-      {{ forms.field(form.description, rows=3) }}
-      {{ parts.upload_button("Add photo") }}
-    {% endcall %}
+    {{ media_upload_form(form, "Add a photo", "Add photo") }}
   </div>
 {% endblock %}

@@ -1,4 +1,5 @@
 {% extends "backoffice/places/layout.html" %}
+{% from "backoffice/places/macros.html" import media_upload_form with context %}
 {% set tab = "360° tour" %}
 {% set is_processing = tours|selectattr("status", "eq", "processing")|list %}
 
@@ -30,12 +31,6 @@
         {{ ui.empty_state("rotate-360", "No tour yet", "A tour lets people look around before they travel.") }}
       {% endfor %}
     </div>
-    {% call parts.post_form(has_file=true, class="card stack", is_protected=true) %}
-      <h2>{{ "Replace the tour" if tours|selectattr("status", "eq", "ready")|list else "Upload a tour" }}</h2>
-      {{ forms.error_summary(form) }}
-      {{ forms.field(form.file) }}
-      {{ forms.field(form.description, rows=6) }}
-      {{ parts.upload_button("Upload tour") }}
-    {% endcall %}
+    {{ media_upload_form(form, "Replace the tour" if tours|selectattr("status", "eq", "ready")|list else "Upload a tour", "Upload tour") }}
   </div>
 {% endblock %}
