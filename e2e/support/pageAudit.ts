@@ -2,6 +2,8 @@ import AxeBuilder from '@axe-core/playwright';
 import {type Locator, type Page, expect} from '@playwright/test';
 
 const MAX_TAB_COUNT = 200;
+const DEFAULT_FONT_SIZE = 16;
+const SMALL_VIEWPORT = {width: 320, height: 640};
 const DESKTOP_VIEWPORT = {width: 1280, height: 800};
 
 export async function pressTabUntilFocused(target: Locator): Promise<void> {
@@ -41,16 +43,51 @@ async function listUnreachableControls(page: Page): Promise<string[]> {
   return unvisitedControls.evaluate(controls => [...controls].map(control => control.outerHTML));
 }
 
-/** Checks the open page with axe, in both themes and at both widths, and with the keyboard. */
+async function expectNoHorizontalOverflow(page: Page): Promise<void> {
+  const pageWidth = await page.evaluate(() => document.documentElement.scrollWidth);
+  expect(pageWidth, `width of ${page.url()}`).toBe(page.viewportSize()?.width);
+}
+
+/** The words of headings and controls that are split across lines. */
+function listSplitWords(page: Page): Promise<string[]> {
+  return page.locator('h1, h2, h3, nav a, button').evaluateAll(elements =>
+    elements
+      .flatMap(element => [element, ...element.querySelectorAll('a')])
+      .flatMap(element => [...element.childNodes])
+      .filter(node => node instanceof Text)
+      .flatMap(node =>
+        [...node.data.matchAll(/\p{L}+/gu)].flatMap(({0: word, index}) => {
+          const range = new Range();
+          range.setStart(node, index);
+          range.setEnd(node, index + word.length);
+          return range.getClientRects().length > 1 ? [word] : [];
+        }),
+      ),
+  );
+}
+
+/** Doubles the browser's own font size, which media queries follow too. */
+async function expectLargeTextToFit(page: Page): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await session.send('Page.setFontSizes', {fontSizes: {standard: DEFAULT_FONT_SIZE * 2}});
+  await expect(page.locator('body')).toHaveCSS('font-size', `${DEFAULT_FONT_SIZE * 2}px`);
+  await expectNoHorizontalOverflow(page);
+  expect(await listSplitWords(page), page.url()).toEqual([]);
+  await session.send('Page.setFontSizes', {fontSizes: {standard: DEFAULT_FONT_SIZE}});
+  await session.detach();
+}
+
+/** Checks the open page with 200% text, with axe in both themes and widths, and by keyboard. */
 export async function expectAccessiblePage(page: Page): Promise<void> {
-  for (const viewport of [{width: 320, height: 640}, DESKTOP_VIEWPORT]) {
+  await expectLargeTextToFit(page);
+  for (const viewport of [SMALL_VIEWPORT, DESKTOP_VIEWPORT]) {
     await page.setViewportSize(viewport);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({colorScheme});
       await expectNoAxeViolations(page);
     }
-    const pageWidth = await page.evaluate(() => document.documentElement.scrollWidth);
-    expect(pageWidth, `width of ${page.url()}`).toBe(viewport.width);
+    await expectNoHorizontalOverflow(page);
   }
   expect(await listUnreachableControls(page), page.url()).toEqual([]);
 }

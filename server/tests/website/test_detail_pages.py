@@ -105,3 +105,12 @@ def test_unknown_address_gets_a_helpful_page(client, path):
     response = client.get(path, headers={"Accept": "text/html,*/*;q=0.8"})
     assert response.status_code == 404
     assert "Find a place" in response.text
+
+
+@pytest.mark.parametrize(
+    ("dates", "expected_heading"),
+    [("from=&to=", "No upcoming events"), ("from=2100-01-01&to=", "No events on these dates")],
+)
+def test_empty_events_page_mentions_dates_only_if_some_were_given(client, dates, expected_heading):
+    create_city(name="Paris")
+    assert expected_heading in client.get(f"/web/events?city=paris&{dates}").text

@@ -34,7 +34,9 @@
           {% for event in events %}{{ event_card(event) }}{% endfor %}
         </ul>
       {% else %}
-        {{ empty_state("calendar-blank-outline", "No events on these dates", "Try other dates or another town. You can propose an event in the Waywell app.") }}
+        {% set has_dates = request.args["from"] or request.args["to"] %}
+        {% set advice = "Try other dates or another town." if has_dates else "Nothing is listed within 30 km. Try another town." %}
+        {{ empty_state("calendar-blank-outline", "No events on these dates" if has_dates else "No upcoming events", advice ~ " You can propose an event in the Waywell app.") }}
       {% endfor %}
       {{ cursor_pager(page, "More events") }}
     {% endif %}

@@ -44,7 +44,7 @@
   {% endfor %}
   {% for attribution in place.attributions %}
     <p class="secondary">
-      {% if attribution.url %}<a href="{{ attribution.url }}">{{ attribution.text }}</a>{% else %}{{ attribution.text }}{% endif %}
+      {% if attribution.url %}<a href="{{ attribution.url }}">{{ attribution.text }}</a>{% else %}Source: {{ attribution.text }}{% endif %}
     </p>
   {% endfor %}
 </section>

@@ -6,7 +6,7 @@ html {
 }
 
 .form-section {
-  margin-top: 1.25rem;
+  margin-top: 20px;
 }
 
 .short-field {
@@ -17,8 +17,8 @@ html {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 0.25rem 1rem;
-  padding-block: 0.75rem;
+  gap: 4px 16px;
+  padding-block: 12px;
   border-top: 1px solid var(--divider);
   background: var(--background);
 }
@@ -27,8 +27,8 @@ html {
   .action-bar--sticky {
     position: sticky;
     bottom: 0;
-    margin-inline: -1rem;
-    padding-inline: 1rem;
+    margin-inline: -16px;
+    padding-inline: 16px;
     box-shadow: 0 -8px 12px -8px #00000029;
   }
 }
@@ -36,7 +36,7 @@ html {
 .need {
   display: grid;
   align-items: start;
-  gap: 0.75rem 2rem;
+  gap: 12px 32px;
 }
 
 @media (width >= 44rem) {
@@ -47,7 +47,7 @@ html {
 
 .need__text {
   display: flex;
-  gap: 0.75rem;
+  gap: 12px;
 }
 
 .need__text > .icon {
@@ -57,13 +57,13 @@ html {
 
 .need__source {
   font-size: 0.875rem;
-  --gap: 0 1rem;
+  --gap: 0 16px;
 }
 
 .segments {
   display: flex;
   flex-wrap: wrap;
-  gap: 0.375rem;
+  gap: 6px;
 }
 
 .segments label {
@@ -71,9 +71,9 @@ html {
   flex: 1 1 auto;
   align-items: center;
   justify-content: center;
-  gap: 0.375rem;
-  min-height: 2.75rem;
-  padding-inline: 0.5rem;
+  gap: 6px;
+  min-height: 44px;
+  padding-inline: 8px;
   border: 1px solid var(--divider);
   border-radius: 8px;
   font-weight: 500;
@@ -116,5 +116,11 @@ html {
 }
 
 .upload-status:empty {
-  margin-top: -1rem;
+  margin-top: -16px;
+}
+
+@media (width < 17.5rem) {
+  .need__text > .icon {
+    display: none;
+  }
 }

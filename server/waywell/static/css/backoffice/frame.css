@@ -3,16 +3,16 @@
 .sidebar__content {
   display: grid;
   grid-template-columns: 1fr auto;
-  gap: 0.25rem 0.5rem;
-  padding: 0.75rem;
+  gap: 4px 8px;
+  padding: 12px;
 }
 
 .sidebar__brand {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  column-gap: 0.75rem;
-  padding-inline: 0.5rem;
+  column-gap: 12px;
+  padding-inline: 8px;
 }
 
 .sidebar__brand span,
@@ -29,16 +29,16 @@
   display: grid;
   grid-column: 1 / -1;
   grid-template-columns: repeat(auto-fit, minmax(5.75rem, 1fr));
-  gap: 0.125rem;
+  gap: 2px;
 }
 
 .menu__item {
   display: flex;
   align-items: center;
-  gap: 0.75rem;
+  gap: 12px;
   width: 100%;
-  min-height: 2.75rem;
-  padding: 0.5rem 0.75rem;
+  min-height: 44px;
+  padding: 8px 12px;
   border: 0;
   border-radius: 8px;
   background: none;
@@ -62,25 +62,25 @@
 .workspace {
   display: flex;
   flex-direction: column;
-  gap: 1.75rem;
+  gap: 28px;
   width: 100%;
   min-width: 0;
   max-width: 70rem;
   margin-inline: auto;
-  padding: clamp(1.25rem, 3.5vw, 3rem);
+  padding: clamp(20px, 3.5vw, 48px);
 }
 
 .columns {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   align-items: start;
-  gap: 2rem;
+  gap: 32px;
 }
 
 @media (width < 56rem) {
   .menu .menu__item {
     flex-direction: column;
-    gap: 0.125rem;
+    gap: 2px;
     padding-inline: 0;
     font-size: 0.8125rem;
   }
@@ -101,9 +101,9 @@
     top: 0;
     display: flex;
     flex-direction: column;
-    gap: 1.5rem;
+    gap: 24px;
     min-height: 100vh;
-    padding: 2rem 1rem 1rem;
+    padding: 32px 16px 16px;
   }
 
   .sidebar__brand {
@@ -114,22 +114,22 @@
   .sidebar__brand span,
   .sidebar__name {
     display: block;
-    padding-left: 0.25rem;
+    padding-left: 4px;
   }
 
   .sidebar__account {
     margin-top: auto;
-    padding-top: 1rem;
+    padding-top: 16px;
     border-top: 1px solid #ffffff40;
   }
 
   .sidebar__name {
-    padding: 0 0.75rem 0.25rem;
+    padding: 0 12px 4px;
   }
 
   .menu {
     grid-template-columns: 1fr;
-    gap: 0.25rem;
+    gap: 4px;
   }
 }
 
@@ -140,7 +140,7 @@
 }
 
 .banner {
-  padding: clamp(2rem, 14vh, 8rem) 1rem 6rem;
+  padding: clamp(32px, 14vh, 128px) 16px 96px;
   text-align: center;
 }
 
@@ -150,15 +150,58 @@
 
 .panel {
   position: relative;
-  width: min(100% - 2rem, 28rem);
-  margin: -4rem auto 2rem;
-  padding: clamp(1.25rem, 5vw, 2rem);
+  width: min(100% - 32px, 28rem);
+  margin: -64px auto 32px;
+  padding: clamp(20px, 5vw, 32px);
   border-radius: 20px;
   background: var(--raised);
   box-shadow: 0 4px 24px #00000029;
-  --gap: 1.25rem;
+  --gap: 20px;
+}
+
+.panel > form.row {
+  justify-content: space-around;
 }
 
 .panel .empty-state {
-  padding-block: 0.5rem;
+  padding-block: 8px;
+}
+
+@media (width < 17.5rem) {
+  .sidebar__content {
+    grid-template-columns: minmax(0, 1fr);
+  }
+
+  .sidebar__account {
+    grid-area: auto;
+    font-size: 0.8125rem;
+  }
+
+  .menu {
+    display: flex;
+    flex-wrap: wrap;
+  }
+
+  .menu .menu__item {
+    justify-content: center;
+    width: auto;
+    padding: 4px 8px;
+  }
+
+  .sidebar__account .menu__item {
+    padding-inline: 8px;
+  }
+
+  .menu .icon {
+    display: none;
+  }
+
+  .banner .wordmark {
+    font-size: 1.5rem;
+  }
+
+  .panel {
+    width: calc(100% - 24px);
+    padding: 16px;
+  }
 }

@@ -6,7 +6,7 @@
   position: relative;
   display: flex;
   align-items: center;
-  gap: 1rem;
+  gap: 16px;
 }
 
 .link-row > .icon-tile {
@@ -19,7 +19,7 @@
   flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
-  gap: 0.375rem 1rem;
+  gap: 6px 16px;
   min-width: 0;
 }
 
@@ -80,14 +80,14 @@ img.icon-tile {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 0.25rem 0.5rem;
+  gap: 4px 8px;
 }
 
 .tile {
   position: relative;
   display: flex;
   flex-direction: column;
-  padding: 1.25rem;
+  padding: 20px;
   border-radius: 12px;
   background: var(--tint);
   color: var(--body);
@@ -96,7 +96,7 @@ img.icon-tile {
 
 .tile > .icon {
   position: absolute;
-  right: 1.25rem;
+  right: 20px;
   color: var(--heading);
   font-size: 1.5rem;
 }
@@ -110,14 +110,14 @@ a.tile:hover span {
 }
 
 .tile__count {
-  margin-bottom: 0.75rem;
+  margin-bottom: 12px;
   font-size: 2.25rem;
   font-weight: 700;
   line-height: 1;
 }
 
 .grid--counts {
-  grid-template-columns: repeat(auto-fit, minmax(8rem, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 8rem), 1fr));
 }
 
 .table-scroller {
@@ -132,7 +132,7 @@ table {
 
 th,
 td {
-  padding: 0.625rem 1rem 0.625rem 0;
+  padding: 10px 16px 10px 0;
   border-bottom: 1px solid var(--divider);
   text-align: left;
   vertical-align: top;
@@ -142,4 +142,40 @@ th {
   color: var(--secondary);
   font-size: 0.875rem;
   font-weight: 600;
+}
+
+@media (width < 17.5rem) {
+  :is(.link-row, .change, .place-heading) > :is(.icon-tile, .icon) {
+    display: none;
+  }
+
+  .tile > .icon {
+    font-size: 1.25rem;
+  }
+
+  .tile__count {
+    font-size: 1.5rem;
+  }
+
+  thead {
+    display: none;
+  }
+
+  tr {
+    display: block;
+    padding-block: 12px;
+    border-bottom: 1px solid var(--divider);
+  }
+
+  td {
+    display: block;
+    padding: 0;
+    border: 0;
+    overflow-wrap: anywhere;
+  }
+
+  td[data-label]::before {
+    content: attr(data-label) ' ';
+    font-weight: 600;
+  }
 }

@@ -4,9 +4,9 @@
   display: inline-flex;
   align-items: center;
   align-self: start;
-  gap: 0.375rem;
-  min-height: 2.75rem;
-  margin-block: -0.5rem;
+  gap: 6px;
+  min-height: 44px;
+  margin-block: -8px;
   font-weight: 500;
   text-decoration: none;
 }
@@ -22,7 +22,7 @@
 }
 
 .tabs a {
-  padding: 0.75rem clamp(0.625rem, 1.5vw, 1rem);
+  padding: 12px clamp(10px, 1.5vw, 16px);
   border-bottom: 3px solid transparent;
   color: var(--secondary);
   font-weight: 500;
@@ -58,13 +58,13 @@
 .search {
   position: relative;
   display: flex;
-  gap: 0.5rem;
+  gap: 8px;
 }
 
 .search > .icon {
   position: absolute;
   top: calc(50% - 0.625em);
-  left: 0.875rem;
+  left: 14px;
   color: var(--secondary);
 }
 
@@ -73,6 +73,33 @@
 }
 
 .search .input {
-  min-height: 3rem;
-  padding-left: 2.75rem;
+  min-height: 48px;
+  padding-left: calc(1.25rem + 24px);
+}
+
+@media (width < 17.5rem) {
+  .tabs {
+    display: flex;
+  }
+
+  .tabs a {
+    flex: 1 1 auto;
+    padding: 8px;
+  }
+
+  .search {
+    flex-direction: column;
+  }
+
+  .search > .icon {
+    display: none;
+  }
+
+  .search .input {
+    padding-left: 8px;
+  }
+
+  .back-link {
+    margin-block: 0;
+  }
 }

@@ -3,7 +3,7 @@
 .photo-grid {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(100%, 14rem), 1fr));
-  gap: 1.5rem 1rem;
+  gap: 24px 16px;
 }
 
 .photo-grid .row {
@@ -27,4 +27,10 @@
 .article-title {
   font-size: 1.625rem;
   font-weight: 700;
+}
+
+@media (width < 17.5rem) {
+  .article-title {
+    font-size: 1.25rem;
+  }
 }

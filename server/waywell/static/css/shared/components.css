@@ -12,7 +12,7 @@
   display: inline-flex;
   align-items: center;
   gap: 0.2em;
-  min-height: 2.75rem;
+  min-height: 44px;
   color: inherit;
   font-size: 1.5rem;
   font-weight: 700;
@@ -31,7 +31,7 @@
 }
 
 .card {
-  padding: clamp(1rem, 3vw, 1.5rem);
+  padding: clamp(16px, 3vw, 24px);
   border: 1px solid var(--divider);
   border-radius: 12px;
   background: var(--raised);
@@ -53,10 +53,10 @@
   display: inline-flex;
   align-items: center;
   justify-content: center;
-  gap: 0.5rem;
-  min-width: 2.75rem;
-  min-height: 2.75rem;
-  padding: 0.5rem 1.125rem;
+  gap: 8px;
+  min-width: 44px;
+  min-height: 44px;
+  padding: 8px 18px;
   border: 1px solid transparent;
   border-radius: 8px;
   background: var(--primary);
@@ -88,23 +88,23 @@
 }
 
 .button--text {
-  padding-inline: 0.75rem;
+  padding-inline: 12px;
   background: none;
   color: var(--link);
 }
 
 .button--large {
-  min-height: 3.5rem;
-  padding-inline: 1.5rem;
+  min-height: 56px;
+  padding-inline: 24px;
   font-size: 1.125rem;
 }
 
 .chip {
   display: inline-flex;
   align-items: center;
-  gap: 0.375rem;
-  min-height: 2.75rem;
-  padding: 0.375rem 1rem;
+  gap: 6px;
+  min-height: 44px;
+  padding: 6px 16px;
   border: 1px solid var(--outline);
   border-radius: 1.375rem;
   color: var(--heading);
@@ -129,8 +129,8 @@
 .badge {
   display: inline-flex;
   align-items: center;
-  gap: 0.25rem;
-  padding: 0.1875rem 0.5rem;
+  gap: 4px;
+  padding: 3px 8px;
   border-radius: 6px;
   background: var(--tint);
   color: var(--tone);
@@ -141,8 +141,8 @@
 
 .notice {
   display: flex;
-  gap: 0.75rem;
-  padding: 0.875rem 1rem;
+  gap: 12px;
+  padding: 14px 16px;
   border-radius: 12px;
   background: var(--tint);
   color: var(--tone);
@@ -165,30 +165,31 @@
   display: flex;
   flex-direction: column;
   align-items: center;
-  gap: 0.5rem;
+  gap: 8px;
   max-width: 28rem;
   margin-inline: auto;
-  padding-block: 2.5rem;
+  padding-block: 40px;
   text-align: center;
 }
 
 .empty-state .icon-tile {
-  width: 5.5rem;
-  height: 5.5rem;
-  margin-bottom: 0.75rem;
+  width: 88px;
+  height: 88px;
+  margin-bottom: 12px;
   border-radius: 50%;
-  font-size: 2.1rem;
+  font-size: 34px;
 }
 
-.empty-state .button {
-  margin-top: 0.75rem;
+.empty-state > :is(.button, .row) {
+  justify-content: center;
+  margin-top: 12px;
 }
 
 .pager {
   display: flex;
   flex-wrap: wrap;
   justify-content: center;
-  gap: 0.5rem;
+  gap: 8px;
 }
 
 .prose {
@@ -205,7 +206,7 @@
 }
 
 .prose blockquote {
-  padding-left: 1rem;
+  padding-left: 16px;
   border-left: 3px solid var(--outline);
 }
 
@@ -222,5 +223,45 @@
   .chip[aria-current],
   .chip:has(:checked) {
     border-width: 3px;
+  }
+}
+
+@media (width < 17.5rem) {
+  .icon {
+    width: 0.8em;
+  }
+
+  .wordmark {
+    font-size: 1.125rem;
+  }
+
+  .button,
+  .chip {
+    padding-inline: 12px;
+  }
+
+  .button--large {
+    font-size: 1rem;
+  }
+
+  .button > .icon,
+  .notice > .icon {
+    display: none;
+  }
+
+  .card {
+    padding: 12px;
+  }
+
+  .notice {
+    padding-inline: 12px;
+  }
+
+  .row > .button {
+    flex-grow: 1;
+  }
+
+  .empty-state .icon-tile {
+    font-size: 52px;
   }
 }

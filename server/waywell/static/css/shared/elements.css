@@ -97,3 +97,19 @@ summary {
 [tabindex='-1']:focus {
   outline: none;
 }
+
+/* Large text on a phone. At this width, every stylesheet stacks its rows and drops decoration. */
+@media (width < 17.5rem) {
+  h1 {
+    font-size: 1.25rem;
+  }
+
+  h2 {
+    font-size: 1.125rem;
+  }
+
+  ul,
+  ol {
+    padding-left: 1.25em;
+  }
+}

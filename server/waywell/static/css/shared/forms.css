@@ -3,7 +3,7 @@
 .field {
   display: flex;
   flex-direction: column;
-  gap: 0.375rem;
+  gap: 6px;
   min-width: 0;
 }
 
@@ -18,7 +18,7 @@
 
 .field__error {
   display: flex;
-  gap: 0.375rem;
+  gap: 6px;
   color: var(--negative);
   font-size: 0.875rem;
   font-weight: 600;
@@ -27,13 +27,14 @@
 .input {
   width: 100%;
   min-width: 0;
-  min-height: 2.75rem;
-  padding: 0.5625rem 0.75rem;
+  min-height: 44px;
+  padding: 9px 12px;
   border: 1px solid var(--outline);
   border-radius: 8px;
   background: var(--background);
   color: var(--heading);
   font: inherit;
+  text-overflow: ellipsis;
 }
 
 .input::placeholder {
@@ -51,15 +52,15 @@ textarea.input {
 }
 
 .input[type='file'] {
-  padding: 0.75rem;
+  padding: 12px;
   border-style: dashed;
   cursor: pointer;
 }
 
 .input::file-selector-button {
-  min-height: 2.75rem;
-  margin-right: 0.75rem;
-  padding-inline: 1rem;
+  min-height: 44px;
+  margin-right: 12px;
+  padding-inline: 16px;
   border: 0;
   border-radius: 8px;
   background: var(--info-tint);
@@ -72,8 +73,8 @@ textarea.input {
 .choice {
   display: flex;
   align-items: center;
-  gap: 0.625rem;
-  min-height: 2.75rem;
+  gap: 10px;
+  min-height: 44px;
   color: var(--heading);
   cursor: pointer;
 }
@@ -83,4 +84,38 @@ textarea.input {
   width: 1.25rem;
   height: 1.25rem;
   accent-color: var(--primary);
+}
+
+@media (width < 17.5rem) {
+  .input {
+    padding-inline: 8px;
+  }
+
+  .input::file-selector-button {
+    display: block;
+    margin: 0 0 8px;
+    padding-inline: 8px;
+  }
+
+  .input:is(select, [type='file'], [type='date']) {
+    font-size: 0.875rem;
+  }
+
+  .choice input {
+    width: 28px;
+    height: 28px;
+  }
+
+  .choice > .icon {
+    display: none;
+  }
+
+  .input[type='datetime-local'] {
+    font-size: 0.625rem;
+  }
+
+  .choice {
+    padding-block: 8px;
+    line-height: 1.25;
+  }
 }

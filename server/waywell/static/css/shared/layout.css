@@ -1,10 +1,10 @@
-/* Layout utilities. */
+/* Layout utilities. Spacing is in px throughout, so that larger text keeps its room. */
 
 .page {
   width: 100%;
   max-width: 70rem;
   margin-inline: auto;
-  padding-inline: 1.25rem;
+  padding-inline: 20px;
 }
 
 .reading {
@@ -15,7 +15,7 @@
   display: flex;
   flex-direction: column;
   gap: var(--gap);
-  --gap: 1rem;
+  --gap: 16px;
 }
 
 .row {
@@ -23,30 +23,30 @@
   flex-wrap: wrap;
   align-items: center;
   gap: var(--gap);
-  --gap: 0.5rem;
+  --gap: 8px;
 }
 
 .row--spread {
   justify-content: space-between;
-  --gap: 0.5rem 1rem;
+  --gap: 8px 16px;
 }
 
 .grid {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(100%, 14rem), 1fr));
-  gap: 1rem;
+  gap: 16px;
 }
 
 .gap-xs {
-  --gap: 0.25rem;
+  --gap: 4px;
 }
 
 .gap-sm {
-  --gap: 0.5rem;
+  --gap: 8px;
 }
 
 .gap-lg {
-  --gap: 2rem;
+  --gap: 32px;
 }
 
 .plain-list,
@@ -56,11 +56,15 @@
 }
 
 .divided-list > * {
-  padding-block: 1rem;
+  padding-block: 16px;
 }
 
 .divided-list > * + * {
   border-top: 1px solid var(--divider);
+}
+
+.card > .divided-list > :last-child {
+  padding-bottom: 0;
 }
 
 .secondary {
@@ -84,10 +88,10 @@
 
 .skip-link:focus {
   position: absolute;
-  top: 0.5rem;
-  left: 0.5rem;
+  top: 8px;
+  left: 8px;
   z-index: 10;
-  padding: 0.75rem 1rem;
+  padding: 12px 16px;
   border-radius: 8px;
   background: var(--raised);
   font-weight: 600;

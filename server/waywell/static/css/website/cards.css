@@ -24,7 +24,7 @@
 .list-card {
   display: flex;
   align-items: start;
-  gap: 1rem;
+  gap: 16px;
 }
 .list-card > div {
   flex: 1;
@@ -45,7 +45,7 @@
 
 .need-line {
   display: flex;
-  gap: 0.375rem;
+  gap: 6px;
   color: var(--tone);
   font-size: 0.875rem;
   font-weight: 500;
@@ -58,21 +58,21 @@
   white-space: nowrap;
 }
 .rating .icon {
-  margin-right: 0.125rem;
+  margin-right: 2px;
   color: var(--star);
 }
 
 .event-cards {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(100%, 24rem), 1fr));
-  gap: 1.5rem 2.5rem;
-  margin-bottom: 1rem;
+  gap: 24px 40px;
+  margin-bottom: 16px;
 }
 .date-tile {
   display: grid;
   flex: none;
   width: 3.75rem;
-  padding-block: 0.5rem;
+  padding-block: 8px;
   border-radius: 12px;
   background: var(--info-tint);
   color: var(--info);
@@ -91,7 +91,7 @@
 .article-cards {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(100%, 18rem), 1fr));
-  gap: 2rem 1.5rem;
+  gap: 32px 24px;
 }
 .article-card > :first-child,
 .wide-picture {
@@ -103,4 +103,10 @@
 }
 .article-card > .icon-tile {
   font-size: 2.5rem;
+}
+
+@media (width < 17.5rem) {
+  .list-card > :is(.list-card__picture, .icon-tile, .date-tile) {
+    display: none;
+  }
 }

@@ -4,7 +4,7 @@
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 1rem;
+  gap: 16px;
 }
 .detail-heading > .icon-tile {
   width: 5rem;
@@ -13,7 +13,7 @@
 }
 .photo-strip {
   display: flex;
-  gap: 0.5rem;
+  gap: 8px;
   overflow-x: auto;
 }
 .photo-strip img {
@@ -25,20 +25,20 @@
 }
 .info-line {
   display: flex;
-  gap: 0.625rem;
+  gap: 10px;
 }
 .opening-state {
   color: var(--tone);
 }
 .opening-week {
-  padding-bottom: 0.625rem;
+  padding-bottom: 10px;
   font-size: 0.875rem;
 }
 .opening-week > div {
   display: flex;
   justify-content: space-between;
-  gap: 1rem;
-  padding-block: 0.125rem;
+  gap: 16px;
+  padding-block: 2px;
 }
 .opening-week dt {
   flex: none;
@@ -48,15 +48,15 @@
 }
 
 .fact-group {
-  padding-top: 1rem;
+  padding-top: 16px;
   border-top: 1px solid var(--divider);
 }
 .fact {
   display: grid;
   grid-template-columns: auto minmax(0, 1fr) auto;
   align-items: start;
-  column-gap: 0.75rem;
-  padding-block: 0.625rem;
+  column-gap: 12px;
+  padding-block: 10px;
 }
 .fact > .icon {
   font-size: 1.2rem;
@@ -87,4 +87,40 @@
   width: 460%;
   max-width: none;
   aspect-ratio: 460 / 120;
+}
+
+@media (width < 17.5rem) {
+  .detail-heading > .icon-tile,
+  .fact > .icon,
+  .info-line > .icon {
+    display: none;
+  }
+
+  .photo-strip img {
+    width: 90%;
+    height: auto;
+  }
+
+  .fact {
+    display: flex;
+    flex-direction: column;
+    gap: 4px;
+  }
+
+  .opening-week > div {
+    flex-direction: column;
+    gap: 0;
+  }
+
+  .opening-week dt {
+    font-weight: 600;
+  }
+
+  .opening-week dd {
+    text-align: start;
+  }
+
+  .fact + .fact {
+    border-top: 1px solid var(--divider);
+  }
 }

@@ -3,8 +3,8 @@
 .disclosure > summary {
   display: flex;
   align-items: center;
-  gap: 0.375rem;
-  min-height: 2.75rem;
+  gap: 6px;
+  min-height: 44px;
   color: var(--link);
   font-weight: 500;
   list-style: none;
@@ -30,9 +30,24 @@
 }
 .disclosure--inline {
   flex: 1;
-  margin-block: -0.625rem;
+  margin-block: -10px;
 }
 .disclosure--inline > summary {
   color: inherit;
   font-weight: 400;
+}
+
+@media (width < 17.5rem) {
+  .disclosure--group > summary {
+    flex-wrap: wrap;
+    padding-block: 8px;
+  }
+
+  .disclosure--group > summary > :first-child {
+    flex-basis: 80%;
+  }
+
+  .disclosure--group .badge {
+    order: 1;
+  }
 }

@@ -9,11 +9,11 @@
   flex: 1;
 }
 .page--padded {
-  padding-block: 2rem 3rem;
+  padding-block: 32px 48px;
 }
 
 .site-header {
-  padding-block: 0.5rem;
+  padding-block: 8px;
   background: var(--hero-start);
   color: var(--on-hero);
 }
@@ -27,9 +27,9 @@
 .site-header__app {
   display: inline-flex;
   align-items: center;
-  gap: 0.375rem;
-  min-height: 2.75rem;
-  padding-inline: 0.75rem;
+  gap: 6px;
+  min-height: 44px;
+  padding-inline: 12px;
   color: inherit;
   font-weight: 600;
   text-decoration: none;
@@ -44,7 +44,7 @@
   font-size: 0.875rem;
 }
 .site-footer {
-  padding-block: 1.5rem;
+  padding-block: 24px;
   background: var(--muted);
 }
 
@@ -52,9 +52,26 @@
   .site-header nav {
     order: 1;
     width: 100%;
-    margin-left: -0.75rem;
+    margin-left: -12px;
   }
   .site-header__app {
     margin-left: auto;
+  }
+}
+
+@media (width < 17.5rem) {
+  .site-header nav {
+    column-gap: 16px;
+    margin-left: 0;
+    font-size: 0.875rem;
+  }
+
+  .site-header nav a {
+    padding-inline: 0;
+  }
+
+  .site-header__app {
+    order: 2;
+    margin: 4px 0 8px;
   }
 }

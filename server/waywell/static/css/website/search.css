@@ -1,7 +1,7 @@
 /* The home page, the search bar and the filters. */
 
 .home-hero {
-  padding-block: clamp(1.5rem, 5vw, 4rem);
+  padding-block: clamp(24px, 5vw, 64px);
   background: linear-gradient(var(--hero-start), var(--hero-end));
 }
 .home-hero h1 {
@@ -20,8 +20,8 @@
   display: flex;
   flex-wrap: wrap;
   align-items: start;
-  gap: 1rem;
-  padding: 1rem;
+  gap: 16px;
+  padding: 16px;
 }
 .search-bar > .field {
   flex: 2 1 15rem;
@@ -39,14 +39,14 @@
 .category-tiles {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(max(7.5rem, 14%), 100%), 1fr));
-  gap: 0.75rem;
+  gap: 12px;
 }
 .category-tile {
   display: flex;
   flex-direction: column;
   justify-content: space-between;
-  min-height: 7.5rem;
-  padding: 1rem;
+  min-height: 120px;
+  padding: 16px;
   border: 1px solid transparent;
   border-radius: 12px;
   background: var(--tint);
@@ -69,7 +69,7 @@
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   align-items: start;
-  gap: 2rem;
+  gap: 32px;
 }
 .filters-link {
   align-self: start;
@@ -79,19 +79,44 @@
   /* The height of a field's label, so that the buttons line up with the inputs. */
   .search-actions {
     flex-grow: 0;
-    margin-top: 1.875rem;
+    margin-top: calc(1.5rem + 6px);
   }
   .search-columns,
   .detail-columns {
     grid-template-columns: minmax(0, 1fr) 21rem;
-    gap: 2.5rem;
+    gap: 40px;
   }
   .detail-columns > .card {
     position: sticky;
-    top: 1rem;
+    top: 16px;
     order: 1;
   }
   .filters-link {
     display: none;
+  }
+}
+
+@media (width < 17.5rem) {
+  .home-hero h1 {
+    font-size: 1.5rem;
+  }
+
+  .home-hero h1 + p {
+    font-size: 1rem;
+  }
+
+  .search-bar {
+    padding: 12px;
+  }
+
+  .category-tile {
+    flex-direction: row;
+    align-items: center;
+    min-height: 0;
+  }
+
+  .category-tile .icon {
+    align-self: center;
+    font-size: 1.5rem;
   }
 }

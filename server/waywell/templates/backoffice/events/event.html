@@ -10,13 +10,17 @@
   </div>
   {{ forms.error_summary(form) }}
   <div class="columns">
-    <div class="stack">
+    <div class="stack gap-lg">
       {% if event.photo_url %}<img class="photo photo--whole" src="{{ event.photo_url }}" alt="{{ event.photo_description or '' }}">{% endif %}
-      <h2>About</h2>
-      <p class="multiline">{{ event.description }}</p>
+      <section class="stack gap-xs">
+        <h2>About</h2>
+        <p class="multiline">{{ event.description }}</p>
+      </section>
       {% if event.accessibility_notes %}
-        <h2>Accessibility</h2>
-        <p class="multiline">{{ event.accessibility_notes }}</p>
+        <section class="stack gap-xs">
+          <h2>Accessibility</h2>
+          <p class="multiline">{{ event.accessibility_notes }}</p>
+        </section>
       {% endif %}
     </div>
     {% if event.status == "approved" %}

@@ -9,7 +9,7 @@
         <h2>Edit this {{ noun }}</h2>
         {{ forms.error_summary(form) }}
         {{ form.expected_description(value=saved_description) }}
-        {{ forms.field(form.description, rows=6) }}
+        {{ forms.field(form.description, rows=10) }}
         {{ ui.button("Save description") }}
       {% endcall %}
       {{ parts.removal("Remove " ~ noun, "This cannot be undone.", removal_url) }}

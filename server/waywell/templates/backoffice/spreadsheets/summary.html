@@ -51,7 +51,7 @@
     <p>These rows are left out. To include them, correct the file and upload it again.{{ " Only the first mistakes are listed." if summary.problems|length >= max_problem_count }}</p>
     {% call table("Mistakes", ["Row", "Column", "What is wrong"]) %}
       {% for problem in summary.problems %}
-        <tr><td>{{ problem.row_number }}</td><td>{{ problem.column }}</td><td>{{ problem.cause }}</td></tr>
+        <tr><td data-label="Row">{{ problem.row_number }}</td><td data-label="Column">{{ problem.column }}</td><td>{{ problem.cause }}</td></tr>
       {% endfor %}
     {% endcall %}
   </section>
