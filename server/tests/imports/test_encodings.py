@@ -58,3 +58,8 @@ def test_byte_order_mark_overrides_the_declared_encoding(files, encoding):
 def test_byte_that_the_declared_encoding_lacks_is_refused(files):
     with pytest.raises(TextEncodingError, match="Western European"):
         read_names(files, format_csv("Šťastný").encode("windows-1250"), encoding="windows-1252")
+
+
+def test_utf_16_without_a_byte_order_mark_is_refused(files):
+    with pytest.raises(TextEncodingError, match="Row 1 has letters"):
+        read_names(files, format_csv("Aurora").encode("utf-16-le"))

@@ -67,7 +67,11 @@ def open_csv(path: Path, score_header: HeaderScorer, encoding: str) -> Iterator[
         for delimiter in DELIMITERS
     }
     delimiter = max(headers, key=lambda delimiter: headers[delimiter].score)
-    yield build_table(headers[delimiter], read_csv_rows(path, encoding, delimiter, strict=True))
+    header = headers[delimiter]
+    # UTF-16 without a byte order mark is valid UTF-8, with a NUL beside each letter.
+    if "\0" in "".join(header.cells):
+        raise TextEncodingError(header.row_number, encoding)
+    yield build_table(header, read_csv_rows(path, encoding, delimiter, strict=True))
 
 
 def read_csv_rows(
