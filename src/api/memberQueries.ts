@@ -35,7 +35,7 @@ export function createSavedItemsQuery(client: ApiClient, store: AtomStore) {
     queryFn: async ({signal, client: queryClient}) => {
       // A saved place is unreadable offline without the labels of its criteria.
       void queryClient.prefetchQuery(createCriteriaQuery(client));
-      const query = {limit: MAXIMUM_SAVED_ITEM_COUNT};
+      const query = {limit: MAXIMUM_SAVED_ITEM_COUNT, includeUnlistedEvents: true};
       const {data} = await listSavedItems({client, query, signal});
       // Unchanged items keep their identity, so their rows do not render again.
       const items = replaceEqualDeep(store.get(savedItemsAtom).items, data.items);
