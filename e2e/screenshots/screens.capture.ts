@@ -26,12 +26,12 @@ async function openScreen(page: Page, capture: Capture): Promise<void> {
   await waitUntilRendered(page, capture);
   for (const step of steps) {
     await performStep(page, step);
+    // A page about one item has no heading until the item has loaded.
+    if (!step.isInPlace && capture.state !== 'loading') {
+      await expectFocusRole(page, 'heading', step.screen ?? String(step.control));
+    }
   }
   await waitUntilRendered(page, capture);
-  // A page about one item has no heading until the item has loaded.
-  if (!steps.at(-1)?.isInPlace && capture.state !== 'loading') {
-    await expectFocusRole(page, 'heading', capture.screen);
-  }
 }
 
 const states = selectNames('SCREENSHOT_STATES', [...STATES]);

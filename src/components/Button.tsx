@@ -1,9 +1,11 @@
 import clsx from 'clsx';
+import {useContext} from 'react';
 import {ActivityIndicator} from 'react-native';
 
 import {useLayout} from '@/hooks/useLayout';
 import {useColors} from '@/theme/useColors';
 
+import {IsInButtonRowContext} from './ButtonRow';
 import {Icon, type IconName} from './Icon';
 import {Pressable} from './Pressable';
 import {Text} from './Text';
@@ -48,6 +50,7 @@ export function Button({
   const {className: variantClassName, color} = VARIANTS[variant];
   const isLarge = size === 'large';
   const {isNarrow} = useLayout();
+  const isInRow = useContext(IsInButtonRowContext);
   const hasRoomForIcon = !isLoading && !(isLarge && isNarrow);
   return (
     <Pressable
@@ -64,6 +67,7 @@ export function Button({
       className={clsx(
         'max-w-full flex-row items-center justify-center gap-2 rounded-lg py-2',
         isLarge && 'min-h-14',
+        isInRow && 'grow',
         variantClassName,
         className,
       )}>

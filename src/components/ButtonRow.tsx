@@ -1,9 +1,12 @@
-import {Children, type ReactNode} from 'react';
+import {Children, type ReactNode, createContext} from 'react';
 import {View} from 'react-native';
 
 import {useLayout} from '@/hooks/useLayout';
 
-/** Buttons of equal width side by side, stacked when large text leaves too little room. */
+/** Tells a button to fill its cell, which is as tall as the row's tallest label. */
+export const IsInButtonRowContext = createContext(false);
+
+/** Buttons of equal size side by side, stacked when large text leaves too little room. */
 export function ButtonRow({children}: {children: ReactNode}) {
   const {isCramped} = useLayout();
   if (isCramped) {
@@ -11,7 +14,9 @@ export function ButtonRow({children}: {children: ReactNode}) {
   }
   return (
     <View className="flex-row gap-2.5">
-      {Children.map(children, button => button && <View className="flex-1">{button}</View>)}
+      <IsInButtonRowContext value>
+        {Children.map(children, button => button && <View className="flex-1">{button}</View>)}
+      </IsInButtonRowContext>
     </View>
   );
 }

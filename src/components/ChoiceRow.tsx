@@ -38,14 +38,23 @@ export function ChoiceRow({
       accessibilityHint={description}
       aria-checked={isChecked}
       isDimmed={false}
-      className={clsx('min-h-12 flex-row items-center py-1.5', isCramped ? 'gap-1' : 'gap-3')}
+      className={clsx(
+        'min-h-12 flex-row',
+        isCramped ? 'items-start gap-1 py-3' : 'items-center gap-3 py-1.5',
+      )}
       {...props}>
       {icon && !isCramped && <Icon name={icon} color={isChecked ? 'link' : 'secondary'} />}
       <View className="flex-1">
         <Text variant={isChecked || props.role === 'switch' ? 'label' : 'body'}>{label}</Text>
         {description && <Text variant="small">{description}</Text>}
       </View>
-      <View aria-hidden className={clsx('pointer-events-none', props.isDisabled && 'opacity-40')}>
+      <View
+        aria-hidden
+        className={clsx(
+          'pointer-events-none',
+          isCramped && 'min-h-11 justify-center',
+          props.isDisabled && 'opacity-40',
+        )}>
         {indicator}
       </View>
     </Pressable>

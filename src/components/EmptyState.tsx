@@ -1,5 +1,8 @@
+import clsx from 'clsx';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+
+import {useLayout} from '@/hooks/useLayout';
 
 import {Button} from './Button';
 import {Illustration, type IllustrationName} from './Illustration';
@@ -27,12 +30,19 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps) {
+  const {isCramped} = useLayout();
   const Title = isScreenTitle ? ScreenTitle : Text;
   return (
-    <View className="w-full max-w-[420px] items-center self-center px-5 py-10">
-      <View className="mb-5 size-32 items-center justify-center rounded-full bg-info-tint">
-        <Illustration name={illustration} size={72} />
-      </View>
+    <View
+      className={clsx(
+        'w-full max-w-[420px] items-center self-center px-5',
+        isCramped ? 'py-5' : 'py-10',
+      )}>
+      {!isCramped && (
+        <View className="mb-5 size-32 items-center justify-center rounded-full bg-info-tint">
+          <Illustration name={illustration} size={72} />
+        </View>
+      )}
       <Title variant="title" className="text-center">
         {title}
       </Title>

@@ -2,11 +2,12 @@ import clsx from 'clsx';
 import {View} from 'react-native';
 
 import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {useIconScale} from '@/hooks/useIconScale';
 import {TONE_BACKGROUND_CLASSES, type Tone} from '@/theme/tones';
 
 import {Button} from './Button';
 import type {IconName} from './Icon';
-import {IconText} from './IconText';
+import {ICON_GAP, ICON_SIZE, IconText} from './IconText';
 
 const TONE_ICONS: Record<Tone, IconName> = {
   info: 'information-outline',
@@ -35,13 +36,19 @@ export function Notice({
   className,
 }: NoticeProps) {
   useAnnouncement(isAnnounced ? message : null);
+  const iconScale = useIconScale();
   return (
     <View className={clsx('rounded-xl p-3', TONE_BACKGROUND_CLASSES[tone], className)}>
       <IconText icon={icon} color={tone}>
         {message}
       </IconText>
       {action && (
-        <Button {...action} variant="text" size="compact" className="-mb-2.5 ml-4 self-start" />
+        // The button's own padding of 8 aligns its label with the message.
+        <View
+          className="-mb-2.5 -ml-2 items-start"
+          style={{paddingLeft: ICON_SIZE * iconScale + ICON_GAP}}>
+          <Button {...action} variant="text" size="compact" />
+        </View>
       )}
     </View>
   );

@@ -12,22 +12,31 @@ const MAX_QUERY_LENGTH = 200;
 
 interface SearchFieldProps extends Omit<TextInputProps, 'onBlur' | 'onFocus'> {
   label: string;
+  /** One word, which replaces `placeholder` at large text sizes: a placeholder cannot wrap. */
+  shortPlaceholder?: string;
   value: string;
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({label, placeholder, className, ...inputProps}: SearchFieldProps) {
+export function SearchField({
+  label,
+  placeholder,
+  shortPlaceholder = 'Search',
+  className,
+  ...inputProps
+}: SearchFieldProps) {
   const colors = useColors();
   const {isCramped} = useLayout();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View
       className={clsx(
-        'flex-row items-center rounded-lg border bg-muted pl-3',
+        'flex-row items-center rounded-lg border bg-muted',
+        isCramped ? 'pl-1' : 'pl-3',
         isFocused ? 'border-link' : 'border-muted',
         className,
       )}>
-      <Icon name="magnify" size={22} color="secondary" />
+      {!isCramped && <Icon name="magnify" size={22} color="secondary" />}
       <TextInput
         role="searchbox"
         aria-label={label}
@@ -37,8 +46,7 @@ export function SearchField({label, placeholder, className, ...inputProps}: Sear
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         maxLength={MAX_QUERY_LENGTH}
-        // A placeholder cannot wrap.
-        placeholder={isCramped ? 'Search' : placeholder}
+        placeholder={isCramped ? shortPlaceholder : placeholder}
         placeholderTextColor={colors.secondary}
         className="min-h-12 min-w-0 flex-1 px-2 py-2 font-regular text-input text-heading"
         {...inputProps}

@@ -1,11 +1,11 @@
 import {formatDistance, formatSpokenDistance} from './format';
 
 test.each([
-  [347, '350 m'],
-  [994, '990 m'],
-  [996, '1 km'],
-  [1240, '1.2 km'],
-  [12_600, '13 km'],
+  [347, '350\u00a0m'],
+  [994, '990\u00a0m'],
+  [996, '1\u00a0km'],
+  [1240, '1.2\u00a0km'],
+  [12_600, '13\u00a0km'],
 ])('%i metres is displayed as %s', (meters, expected) => {
   expect(formatDistance(meters)).toBe(expected);
 });

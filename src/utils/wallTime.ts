@@ -22,6 +22,7 @@ export function formatLongDate(date: string): string {
   return parseWallTime(date).format('dddd D MMMM YYYY');
 }
 
+/** Its no-break spaces keep the date on one line. */
 export function formatShortDate(date: string): string {
-  return parseWallTime(date).format('D MMM YYYY');
+  return parseWallTime(date).format('D\u00a0MMM\u00a0YYYY');
 }

@@ -21,10 +21,10 @@ from dev.sample_data.drawing.panorama import Panorama, Plane
 from PIL import Image
 
 DESCRIPTION = (
-    "You are in the middle of a bright, square room with a level wooden floor. The counter has a "
-    "section at sitting height. Turning right, you pass a long bench with two small tables, then "
-    "the wide double doors between two windows, and then the door of the accessible toilet. "
-    "The floor between them is clear."
+    "You are in the middle of a bright, square room with a level wooden floor. The counter is "
+    "straight ahead and has a section at sitting height. Turning right, you pass a long bench with "
+    "two small tables, then the wide double doors between two windows, and then the door of the "
+    "accessible toilet. The floor between them is clear."
 )
 PALETTE = PALETTES["forest"]
 ROOM_SIZE = 600

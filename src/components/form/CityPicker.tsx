@@ -3,6 +3,7 @@ import {useState} from 'react';
 import type {CitySummary} from '@/api/generated';
 import {BottomSheet} from '@/modals/BottomSheet';
 
+import {Text} from '../Text';
 import {CitySearch} from '../cities/CitySearch';
 import {Field} from './Field';
 import {PickerButton} from './PickerButton';
@@ -36,8 +37,12 @@ export function CityPicker({label, placeholder, value, error, onChange}: CityPic
           onSelect={city => {
             onChange(city);
             setIsSheetOpen(false);
-          }}
-        />
+          }}>
+          <Text color="secondary">
+            Type the first letters, then choose from the list. For a village, choose the nearest
+            town.
+          </Text>
+        </CitySearch>
       </BottomSheet>
     </Field>
   );

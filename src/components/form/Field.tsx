@@ -1,5 +1,8 @@
+import clsx from 'clsx';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+
+import {useLayout} from '@/hooks/useLayout';
 
 import {Text} from '../Text';
 import {FieldError} from './FieldError';
@@ -15,6 +18,7 @@ interface FieldProps {
 
 /** The label, hint and error around any form control. */
 export function Field({label, hint, error, counter, children}: FieldProps) {
+  const {isCramped} = useLayout();
   return (
     <View className="gap-2">
       <View>
@@ -23,11 +27,15 @@ export function Field({label, hint, error, counter, children}: FieldProps) {
       </View>
       {children}
       {Boolean(error || counter) && (
-        <View className="flex-row gap-3">
-          <View className="flex-1">
+        <View className={clsx(isCramped ? 'gap-1' : 'flex-row gap-3')}>
+          <View className={clsx(!isCramped && 'flex-1')}>
             <FieldError message={error} />
           </View>
-          {counter && <Text variant="small">{counter}</Text>}
+          {counter && (
+            <Text variant="small" className="text-right">
+              {counter}
+            </Text>
+          )}
         </View>
       )}
     </View>

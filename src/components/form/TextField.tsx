@@ -8,6 +8,7 @@ import {
 } from 'react-hook-form';
 import {TextInput, type TextInputProps} from 'react-native';
 
+import {useLayout} from '@/hooks/useLayout';
 import {useColors} from '@/theme/useColors';
 
 import {Field} from './Field';
@@ -33,6 +34,7 @@ export function TextField<Values extends FieldValues, Name extends FieldPath<Val
   ...inputProps
 }: TextFieldProps<Values, Name>) {
   const colors = useColors();
+  const {isCramped} = useLayout();
   const [isFocused, setIsFocused] = useState(false);
   const {field, fieldState} = useController({control, name, rules});
   const text: string = field.value ?? '';
@@ -60,8 +62,9 @@ export function TextField<Values extends FieldValues, Name extends FieldPath<Val
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         className={clsx(
           'rounded-lg border px-3.5 py-3 font-regular text-heading',
-          inputProps.multiline ? 'min-h-36 text-base' : 'min-h-[52px] text-input',
+          inputProps.multiline ? 'text-base' : 'min-h-[52px] text-input',
           error ? 'border-negative' : validBorderClassName,
+          inputProps.multiline && (isCramped ? 'min-h-56' : 'min-h-36'),
           className,
         )}
         {...inputProps}
