@@ -19,7 +19,7 @@ export async function openModeration(page: Page, moderator: Account): Promise<vo
 }
 
 /** The queue renders only the rows near the screen, and the newest is the last. */
-export async function pressInQueue(page: Page, name: string): Promise<void> {
+export async function pressInQueue(page: Page, name: string | RegExp): Promise<void> {
   await page.mouse.move(200, 500);
   await expect(async () => {
     await page.mouse.wheel(0, 600);
