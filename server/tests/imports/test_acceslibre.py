@@ -92,3 +92,22 @@ def test_school_is_skipped(files):
 )
 def test_blank_activity_takes_its_category_from_the_name(files, name, expected):
     assert read_record(files, {"activite": "", "name": name}).category == expected
+
+
+@pytest.mark.parametrize("ramp", ["Aucune", "aucune.", "ａｕｃｕｎｅ"])
+def test_spelling_of_a_keyword_does_not_change_its_meaning(files, ramp):
+    record = read_record(files, STEPS | {"entree_marches_rampe": ramp})
+    assert find_statement(record, "step_free_entrance")[0] == "no"
+
+
+def test_keyword_with_decomposed_accents_is_recognised(files):
+    cells = {
+        "accueil_audiodescription_presence": "True",
+        "accueil_audiodescription": '["avec_e\u0301quipement_permanent"]',
+    }
+    assert find_statement(read_record(files, cells), "audio_description")[0] == "yes"
+
+
+def test_headings_written_as_words_are_recognised(files):
+    record = read_record(files, {"Entrée plain pied": "True"})
+    assert find_statement(record, "step_free_entrance")[0] == "yes"

@@ -1,5 +1,6 @@
 """Typed access to one row's answers. An absent column and an unlisted value are blank."""
 
+import unicodedata
 from collections.abc import Mapping
 
 from pydantic import TypeAdapter, ValidationError
@@ -24,7 +25,7 @@ class Answers:
         text = self.cells.get(column, "").strip()
         if text:
             self.read_cells[column] = text
-        return text.lower()
+        return unicodedata.normalize("NFKC", text).lower().removesuffix(".")
 
     def get_flag(self, column: str) -> bool | None:
         return BOOLEANS.get(self.get_text(column))

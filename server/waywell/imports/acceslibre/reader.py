@@ -15,6 +15,7 @@ from waywell.imports.records import (
 from waywell.imports.spreadsheet.columns import fold_heading, index_columns
 from waywell.imports.tables import Table
 from waywell.places.models import Category, FactSource
+from waywell.text import normalize_text
 
 REQUIRED_COLUMNS = ("id", "name", "activite", "latitude", "longitude")
 ADDRESS_COLUMNS = ("numero", "voie", "lieu_dit", "commune", "postal_code")
@@ -31,7 +32,7 @@ def is_acceslibre_header(header: list[str]) -> bool:
 
 def read_acceslibre(table: Table) -> RecordStream:
     indexes = index_columns(table.header, COLUMNS_BY_HEADING, REQUIRED_COLUMNS)
-    columns = [heading.strip().lower() for heading in table.header]
+    columns = [normalize_text(heading).replace(" ", "_") for heading in table.header]
     return RecordStream(
         FactSource.ACCESLIBRE,
         (convert_row(RowReader(number, cells, columns), indexes) for number, cells in table.rows),
