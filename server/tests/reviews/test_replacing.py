@@ -63,7 +63,7 @@ def test_replacement_does_not_exist_for_other_members(client, replacement):
 def test_replacement_joins_the_moderation_queue(client, replacement, moderator_headers):
     items = client.get("/moderation/reviews", headers=moderator_headers).json["items"]
 
-    assert [(item["id"], item["reportCount"]) for item in items] == [(replacement["id"], 0)]
+    assert [(item["id"], item["status"]) for item in items] == [(replacement["id"], "pending")]
     assert client.get("/moderation/counts", headers=moderator_headers).json["reviews"] == 1
 
 

@@ -6,6 +6,7 @@ from typing import Annotated
 from pydantic import Field
 
 from waywell.events.schemas import EventDetail
+from waywell.reviews.models import ReviewStatus
 from waywell.schemas import Id, InputText, Schema, build_length_validator
 from waywell.targets import TargetType
 
@@ -53,13 +54,14 @@ class QueuedReview(Schema):
     rating: int
     access_rating: int
     text: str
+    status: ReviewStatus
     version: int
     created_at: datetime
 
 
 class ReportedReview(QueuedReview):
     target_name: str
-    report_count: int = Field(description="0 for the replacement of a hidden review.")
+    report_count: int
 
 
 class ReportedReviewPage(Schema):
