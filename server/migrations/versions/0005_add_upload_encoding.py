@@ -10,7 +10,7 @@ down_revision = "0004"
 def upgrade() -> None:
     op.add_column(
         "spreadsheet_upload",
-        sa.Column("encoding", sa.Text(), server_default="utf-8", nullable=False),
+        sa.Column("encoding", sa.Text(), server_default="auto", nullable=False),
     )
 
 

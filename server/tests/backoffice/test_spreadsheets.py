@@ -68,7 +68,13 @@ def test_bad_row_is_shown_with_its_number_and_column(browser):
 
 
 def test_undeclared_legacy_encoding_is_refused(browser):
-    assert "Row 2 has letters that are not in" in run_job(upload_file(browser, LEGACY_CSV)).text
+    assert "Row 2 has letters that we cannot" in run_job(upload_file(browser, LEGACY_CSV)).text
+
+
+def test_preview_names_the_code_page_that_was_chosen_for_it(browser):
+    content = f"{HEADER}1,Café,shop,51.45,-2.58,yes\n".encode("cp1252")
+
+    assert "read as Western European (Windows-1252)" in run_job(upload_file(browser, content)).text
 
 
 def test_chosen_encoding_applies_to_the_import(browser):

@@ -141,17 +141,23 @@ def test_killed_import_changes_nothing(app, settings, files):
     assert db.session.scalar(select(func.count()).select_from(SourceRecord)) == 1
 
 
-LEGACY_CSV = f"name,category,lat,lon\nČerný kůň,shop,{LAT},{LON}\n".encode("windows-1250")
+LEGACY_CSV = "name,category,lat,lon\nČerný kůň,shop,50.08,14.42\n".encode("windows-1250")
 
 
 def test_undeclared_legacy_encoding_names_the_option(run_import, files):
     result = run_import(files.write("survey.csv", LEGACY_CSV))
 
     assert (result.exit_code, list_places()) == (1, [])
-    assert "add --encoding windows-1252" in result.output
+    assert "add --encoding NAME" in result.output
 
 
 def test_encoding_option_decodes_a_legacy_file(run_import, files):
     run_import(files.write("survey.csv", LEGACY_CSV), "--encoding", "windows-1250")
 
     assert [place.name for place in list_places()] == ["Černý kůň"]
+
+
+def test_summary_names_a_legacy_encoding(run_import, files):
+    result = run_import(files.write("survey.csv", LEGACY_CSV), "--encoding", "windows-1250")
+
+    assert "Text read as: Central European (Windows-1250)" in result.output

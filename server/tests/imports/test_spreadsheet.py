@@ -39,6 +39,7 @@ SEMICOLONS = format_csv(HEADER, ROW, delimiter=";", line_end="\r\n")
 SAVED_FORMS = {
     "clean": CLEAN,
     "byte order mark": CLEAN.encode("utf-8-sig"),
+    "Windows-1252": SEMICOLONS.encode("cp1252"),
     "UTF-16 with tabs": format_csv(HEADER, ROW, delimiter="\t").encode("utf-16"),
     "decimal comma": SEMICOLONS.replace(".", ","),
     "separator hint": "sep=;\r\n" + SEMICOLONS,

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from waywell.accounts.models import User
 from waywell.database import Base, CreationTime, PrimaryKey
-from waywell.imports.encodings import DEFAULT_ENCODING
+from waywell.imports.encodings import AUTOMATIC_ENCODING
 
 
 class UploadStatus(StrEnum):
@@ -32,7 +32,7 @@ class SpreadsheetUpload(Base):
     )
     file_name: Mapped[str]
     dataset_name: Mapped[str]
-    encoding: Mapped[str] = mapped_column(server_default=DEFAULT_ENCODING)
+    encoding: Mapped[str] = mapped_column(server_default=AUTOMATIC_ENCODING)
     # Null once the upload is imported or has failed.
     content: Mapped[bytes | None] = mapped_column(LargeBinary, deferred=True)
     status: Mapped[UploadStatus] = mapped_column(default=UploadStatus.PREVIEWING)

@@ -12,7 +12,7 @@ from tqdm import tqdm
 from waywell.cities.geonames import count_cities
 from waywell.database import db
 from waywell.errors import ServiceError
-from waywell.imports.encodings import DEFAULT_ENCODING, ENCODING_LABELS, TextEncodingError
+from waywell.imports.encodings import AUTOMATIC_ENCODING, ENCODING_LABELS, TextEncodingError
 from waywell.imports.export import build_template_xlsx, generate_export_csv, generate_template_csv
 from waywell.imports.pipeline.run import Stage, wait_for_other_imports
 from waywell.imports.service import import_file
@@ -25,7 +25,7 @@ from waywell.imports.summary import (
 
 REPORTED_UNMAPPED_COUNT = 10
 FORCE_HINT = "If those places have really gone, run the import again with --force."
-ENCODING_HINT = "For that, add --encoding windows-1252; --help lists the others."
+ENCODING_HINT = "For that, add --encoding NAME; --help lists the names."
 
 places_commands = AppGroup("places", help="Import and export places.")
 
@@ -36,8 +36,8 @@ places_commands = AppGroup("places", help="Import and export places.")
 @click.option(
     "--encoding",
     type=click.Choice(list(ENCODING_LABELS), case_sensitive=False),
-    default=DEFAULT_ENCODING,
-    help="The text encoding of a CSV file. Default: UTF-8, or what a byte order mark says.",
+    default=AUTOMATIC_ENCODING,
+    help="The text encoding of a CSV file that is not Unicode.",
 )
 @click.option("--dry-run", is_flag=True, help="Report what would change, and change nothing.")
 @click.option("--force", is_flag=True, help=f"Allow removing over {MAX_REMOVED_PERCENT}% of it.")
@@ -120,6 +120,8 @@ def format_summary(summary: ImportSummary) -> Iterator[str]:
     if unmapped_counts := summary.unmapped_counts.most_common(REPORTED_UNMAPPED_COUNT):
         kinds = ", ".join(f"{value} ({count:,})" for value, count in unmapped_counts)
         yield f"Most frequent kinds not listed: {kinds}"
+    if summary.legacy_encoding:
+        yield f"Text read as: {ENCODING_LABELS[summary.legacy_encoding]}"
     if summary.ignored_columns:
         yield f"Columns not read: {', '.join(summary.ignored_columns)}"
     for problem in summary.problems:

@@ -1,15 +1,17 @@
-"""The text encodings of a CSV file.
+"""The text encodings of a CSV file."""
 
-A legacy encoding is never guessed: one byte is "è" in Windows-1252 and "č" in Windows-1250, and
-nothing in the file says which was meant.
-"""
+from collections import deque
+from pathlib import Path
+
+from charset_normalizer.utils import identify_sig_or_bom
 
 from waywell.imports.records import ImportFileError
 
-DEFAULT_ENCODING = "utf-8"
+AUTOMATIC_ENCODING = "auto"
+MAX_BYTE_ORDER_MARK_LENGTH = 4
 # Keyed by Python codec name.
 ENCODING_LABELS = {
-    DEFAULT_ENCODING: "Unicode (UTF-8 or UTF-16)",
+    AUTOMATIC_ENCODING: "Automatic",
     "windows-1252": "Western European (Windows-1252)",
     "iso-8859-15": "Western European (ISO 8859-15)",
     "mac-roman": "Western European (Mac Roman)",
@@ -31,9 +33,22 @@ ENCODING_LABELS = {
 
 
 class TextEncodingError(ImportFileError):
-    def __init__(self, row_number: int, encoding: str) -> None:
+    def __init__(self, row_number: int | None) -> None:
         super().__init__(
-            f"Row {row_number} has letters that are not in the text encoding "
-            f"“{ENCODING_LABELS[encoding]}”. Save the file as “CSV UTF-8” or as .xlsx, or choose "
-            "the encoding that it has. Excel’s plain CSV is Windows-1252 in Western Europe."
+            f"Row {row_number} has letters that we cannot read, because we cannot tell the file’s "
+            "text encoding. Save the file as “CSV UTF-8” or as .xlsx, or choose its encoding."
         )
+
+
+def find_unicode_encoding(path: Path) -> str | None:
+    """Return the encoding of a byte order mark, or "utf-8" if the whole file is valid UTF-8."""
+    with path.open("rb") as binary_file:
+        marked_encoding, _ = identify_sig_or_bom(binary_file.read(MAX_BYTE_ORDER_MARK_LENGTH))
+    if marked_encoding:
+        return marked_encoding
+    try:
+        with path.open(encoding="utf-8") as file:
+            deque(file, maxlen=0)
+    except UnicodeDecodeError:
+        return None
+    return "utf-8"

@@ -120,6 +120,8 @@ class RecordStream:
     ignored_columns: list[str] = field(default_factory=list)
     # The criteria that a spreadsheet has a value column for.
     criterion_ids: list[str] = field(default_factory=list)
+    # The encoding of a CSV file that is not Unicode.
+    legacy_encoding: str | None = None
 
 
 def clean_text(text: str | None) -> str | None:

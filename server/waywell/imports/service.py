@@ -6,7 +6,7 @@ from sqlalchemy import select
 
 from waywell.database import db
 from waywell.errors import InvalidInputError
-from waywell.imports.encodings import DEFAULT_ENCODING
+from waywell.imports.encodings import AUTOMATIC_ENCODING
 from waywell.imports.formats import open_records
 from waywell.imports.models import Dataset
 from waywell.imports.pipeline.run import ProgressReporter, run_pipeline
@@ -20,7 +20,7 @@ def import_file(
     path: Path,
     *,
     dataset_name: str | None = None,
-    encoding: str = DEFAULT_ENCODING,
+    encoding: str = AUTOMATIC_ENCODING,
     dry_run: bool = False,
     force: bool = False,
     report_progress: ProgressReporter = lambda _stage, _record_count: None,

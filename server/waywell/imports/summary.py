@@ -33,6 +33,7 @@ class ImportSummary:
     skipped_counts: Counter[SkipReason] = field(default_factory=Counter)
     unmapped_counts: Counter[str] = field(default_factory=Counter)
     ignored_columns: list[str] = field(default_factory=list)
+    legacy_encoding: str | None = None
     # The first `MAX_REPORTED_PROBLEMS` problems and the first `SAMPLE_SIZE` records.
     problems: list[RowProblem] = field(default_factory=list)
     sample: list[PlaceRecord] = field(default_factory=list)

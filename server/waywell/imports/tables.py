@@ -13,7 +13,6 @@ from xml.etree.ElementTree import ParseError
 from zipfile import BadZipFile
 
 import openpyxl
-from charset_normalizer.utils import identify_sig_or_bom
 
 from waywell.imports.encodings import TextEncodingError
 from waywell.imports.records import ImportFileError
@@ -21,7 +20,6 @@ from waywell.imports.records import ImportFileError
 HEADER_SEARCH_ROW_COUNT = 50
 MIN_HEADER_SCORE = 4
 DELIMITERS = ",;\t|"
-MAX_BYTE_ORDER_MARK_LENGTH = 4
 ESCAPED_BYTE = re.compile("[\udc80-\udcff]")
 WORKBOOK_ERRORS = (BadZipFile, zlib.error, ParseError, KeyError, ValueError, OSError)
 
@@ -60,8 +58,7 @@ def build_table(header: HeaderCandidate, rows: Iterable[list[str]]) -> Table:
     return Table(header.cells, numbered_rows)
 
 
-@contextmanager
-def open_csv(path: Path, score_header: HeaderScorer, encoding: str) -> Iterator[Table]:
+def read_csv(path: Path, score_header: HeaderScorer, encoding: str) -> Table:
     headers = {
         delimiter: find_header(read_csv_rows(path, encoding, delimiter, strict=False), score_header)
         for delimiter in DELIMITERS
@@ -70,31 +67,29 @@ def open_csv(path: Path, score_header: HeaderScorer, encoding: str) -> Iterator[
     header = headers[delimiter]
     # UTF-16 without a byte order mark is valid UTF-8, with a NUL beside each letter.
     if "\0" in "".join(header.cells):
-        raise TextEncodingError(header.row_number, encoding)
-    yield build_table(header, read_csv_rows(path, encoding, delimiter, strict=True))
+        raise TextEncodingError(header.row_number)
+    return build_table(header, read_csv_rows(path, encoding, delimiter, strict=True))
 
 
 def read_csv_rows(
     path: Path, encoding: str, delimiter: str, *, strict: bool
 ) -> Iterator[list[str]]:
-    """A byte order mark overrides `encoding`. Only `strict` reports bad bytes and bad quoting."""
-    with path.open("rb") as binary_file:
-        marked_encoding, _ = identify_sig_or_bom(binary_file.read(MAX_BYTE_ORDER_MARK_LENGTH))
+    """Only `strict` reports bad bytes and bad quoting."""
     row_count = 0
     # The file is decoded in blocks, so an undecodable byte is escaped until its row is known.
     errors = "surrogateescape" if strict else "replace"
-    with path.open(encoding=marked_encoding or encoding, errors=errors, newline="") as file:
+    with path.open(encoding=encoding, errors=errors, newline="") as file:
         lines = (line.removeprefix("\ufeff") for line in file)
         try:
             for cells in csv.reader(
                 lines, delimiter=delimiter, skipinitialspace=True, strict=strict
             ):
                 if ESCAPED_BYTE.search("".join(cells)):
-                    raise TextEncodingError(row_count + 1, encoding)
+                    raise TextEncodingError(row_count + 1)
                 row_count += 1
                 yield cells
         except UnicodeError as error:
-            raise TextEncodingError(row_count + 1, encoding) from error
+            raise TextEncodingError(row_count + 1) from error
         except csv.Error as error:
             if strict:
                 raise ImportFileError(

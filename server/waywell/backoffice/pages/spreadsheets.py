@@ -18,7 +18,7 @@ from waywell.backoffice.forms import (
     render_form_page,
 )
 from waywell.backoffice.paging import get_search_text, select_page
-from waywell.imports.encodings import DEFAULT_ENCODING, ENCODING_LABELS
+from waywell.imports.encodings import AUTOMATIC_ENCODING, ENCODING_LABELS
 from waywell.imports.export import build_template_xlsx, generate_export_csv, generate_template_csv
 from waywell.imports.service import MAX_DATASET_NAME_LENGTH, list_datasets
 from waywell.imports.summary import MAX_REPORTED_PROBLEMS
@@ -45,9 +45,9 @@ class UploadForm(BackOfficeForm):
     encoding = SelectField(
         "Text encoding",
         choices=build_choices(ENCODING_LABELS),
-        default=DEFAULT_ENCODING,
-        description="Change this only for a .csv file that is not UTF-8, then check the accents "
-        "in the preview. Excel’s plain CSV is Windows-1252 in Western Europe.",
+        default=AUTOMATIC_ENCODING,
+        description="Change this only if a .csv file is refused for its encoding, or its preview "
+        "shows wrong accents.",
     )
 
 
@@ -96,6 +96,7 @@ def show_upload(upload_id: int) -> ResponseReturnValue:
         form,
         upload=upload,
         summary=uploads.read_summary(upload),
+        encoding_labels=ENCODING_LABELS,
         max_problem_count=MAX_REPORTED_PROBLEMS,
     )
 

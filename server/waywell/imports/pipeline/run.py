@@ -65,6 +65,7 @@ def run_pipeline(
             stream.source,
             previous_record_count=dataset.record_count,
             ignored_columns=stream.ignored_columns,
+            legacy_encoding=stream.legacy_encoding,
         )
 
         stage_records(run, stream.items, summary, lambda n: report_progress(Stage.READING, n))

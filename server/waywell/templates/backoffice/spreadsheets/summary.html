@@ -19,6 +19,7 @@
     "Matched rows describe places that Waywell has from another source." if summary.merged_count,
     "Removed places were in this dataset’s last file and are not in this one." if summary.removed_count,
     summary.retained_count|format_count("place is", "places are") ~ " missing from this file but kept, because a row with a mistake could be one of them." if summary.retained_count,
+    "The text was read as " ~ encoding_labels[summary.legacy_encoding] ~ ". Check the accents in the names." if summary.legacy_encoding,
     "Columns that are not read: " ~ summary.ignored_columns|join(", ") ~ "." if summary.ignored_columns,
     summary.overruled_count|format_count("answer differs", "answers differ") ~ " from a moderator’s, which stays." if summary.overruled_count,
     summary.difference_count|format_count("difference") ~ " on certified places, for you to judge under Certifications." if summary.difference_count,
