@@ -36,7 +36,10 @@ export function ArticleBlockView({block, onOpenLink}: ArticleBlockViewProps) {
     <View className={className} style={{marginLeft: indentDepth * LIST_INDENT}}>
       <View className={clsx('flex-row', block.isQuoted && 'border-l-4 border-link py-1 pl-4')}>
         {block.listDepth > 0 && (
-          <Text aria-hidden={block.listMarker === '•'} className="min-w-6 pr-1.5">
+          <Text
+            aria-hidden={block.listMarker === '•'}
+            className="min-w-6 pr-1.5"
+            style={{fontVariant: ['tabular-nums']}}>
             {block.listMarker}
           </Text>
         )}

@@ -13,7 +13,8 @@ const ARTICLE = createArticleDetail({
     createArticleBlock('heading', {text: 'Before you go'}),
     createArticleBlock(
       'paragraph',
-      {text: 'Ask for '},
+      {text: 'Always', isItalic: true},
+      {text: ' ask for '},
       {text: 'passenger ', url: URL},
       {text: 'assistance', url: URL, isBold: true},
     ),
@@ -62,4 +63,13 @@ test('an unpublished article is reported as unavailable', async () => {
   expect(
     await screen.findByRole('heading', {name: 'This article isn’t available'}),
   ).toBeOnTheScreen();
+});
+
+test('italic text is set in the semibold face, since the font has no italic one', async () => {
+  renderArticle();
+
+  expect(await screen.findByText('Always')).toHaveProp(
+    'className',
+    expect.stringContaining('font-semibold'),
+  );
 });

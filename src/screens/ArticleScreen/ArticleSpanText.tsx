@@ -9,15 +9,26 @@ interface ArticleSpanTextProps {
   onOpenLink: (url: string) => void;
 }
 
+/** Pretendard has no italic face and iOS does not synthesise one, so italics use a heavier weight. */
+function getSpanVariant({isBold, isItalic}: ArticleSpan, blockVariant: TextProps['variant']) {
+  if (blockVariant !== 'body') {
+    return blockVariant;
+  }
+  if (isBold) {
+    return 'strong';
+  }
+  return isItalic ? 'action' : 'body';
+}
+
 export function ArticleSpanText({span, variant, onOpenLink}: ArticleSpanTextProps) {
-  const {text, url, isBold, isItalic, isCode} = span;
+  const {text, url, isCode} = span;
   return (
     <Text
-      variant={isBold && variant === 'body' ? 'strong' : variant}
+      variant={getSpanVariant(span, variant)}
       role={url ? 'link' : 'none'}
       color={url ? 'link' : undefined}
       onPress={url ? () => onOpenLink(url) : undefined}
-      className={clsx(url && 'underline', isItalic && 'italic', isCode && 'bg-muted')}>
+      className={clsx(url && 'underline', isCode && 'bg-muted')}>
       {text}
     </Text>
   );
