@@ -17,7 +17,7 @@ export function EventBadges({event, hasCategory = false}: EventBadgesProps) {
     return null;
   }
   return (
-    <View className="flex-row flex-wrap gap-1.5 py-1">
+    <View className="shrink flex-row flex-wrap gap-1.5 py-1">
       {hasEnded && <Badge label="Ended" tone="warning" icon="calendar-remove" />}
       {hasCategory && <Badge label={CATEGORIES[event.category].label} tone="info" />}
       {event.isYearly && <Badge label="Happens every year" tone="neutral" icon="autorenew" />}

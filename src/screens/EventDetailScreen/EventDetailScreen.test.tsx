@@ -1,14 +1,24 @@
 import {screen, userEvent} from '@testing-library/react-native';
 
-import type {EventDetail} from '@/api/generated';
+import type {EventDetail, Profile} from '@/api/generated';
 
 import {createEventDetail, createEventHandlers} from '../../../dev/fakes/api/eventHandlers';
+import {pressButton} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/render';
+import {createSignedInOptions} from '../../../dev/testing/signedIn';
 
 function renderEvent(overrides?: Partial<EventDetail>) {
   return renderApp({
     route: {name: 'EventDetail', params: {eventId: '1'}},
     handlers: createEventHandlers([createEventDetail(overrides)]),
+  });
+}
+
+function renderEventForRole(role: Profile['role'], overrides: Partial<EventDetail>) {
+  const handlers = createEventHandlers([createEventDetail(overrides)]);
+  return renderApp({
+    route: {name: 'EventDetail', params: {eventId: '1'}},
+    ...createSignedInOptions({handlers, profile: {role}}),
   });
 }
 
@@ -55,7 +65,7 @@ test('a pending event cannot be shared, saved or reviewed', async () => {
 test('a past yearly event offers to be proposed again', async () => {
   renderEvent({isYearly: true, endAt: '2020-07-10T20:00:00Z'});
 
-  expect(await screen.findByRole('button', {name: 'Propose it again'})).toBeOnTheScreen();
+  expect(await screen.findByRole('button', {name: 'Propose again'})).toBeOnTheScreen();
 });
 
 test('an event that was taken down is reported as unavailable', async () => {
@@ -64,4 +74,23 @@ test('an event that was taken down is reported as unavailable', async () => {
   expect(
     await screen.findByRole('heading', {name: 'This event isn’t available'}),
   ).toBeOnTheScreen();
+});
+
+test.each([
+  ['pending', 'Edit'],
+  ['rejected', 'Propose again'],
+] as const)('the proposer opens a %s event in the form with "%s"', async (status, label) => {
+  renderEventForRole('member', {status});
+
+  await pressButton(label);
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Relaxed concert');
+});
+
+test('a moderator is not offered to edit a pending event', async () => {
+  renderEventForRole('moderator', {status: 'pending'});
+
+  await screen.findByText(/^Pending\./);
+
+  expect(screen.queryByRole('button', {name: 'Edit'})).not.toBeOnTheScreen();
 });

@@ -3,29 +3,23 @@ import {View} from 'react-native';
 import type {EventDetail} from '@/api/generated';
 import {Button} from '@/components/Button';
 import {Notice} from '@/components/Notice';
+import {EventBadges} from '@/components/events/EventBadges';
 import {EventCard} from '@/components/events/EventCard';
-import {hasEventEnded} from '@/components/events/eventText';
+import {getProposalAction} from '@/components/events/getProposalAction';
 import {useOpenProposalForm} from '@/components/events/useOpenProposalForm';
 import {DecisionStatusBadge} from '@/components/moderation/DecisionStatusBadge';
 
-function getAction(event: EventDetail) {
-  if (event.status === 'pending') {
-    return {label: 'Edit', icon: 'pencil-outline', params: {editEventId: event.id}} as const;
-  }
-  if (event.status === 'rejected' || (event.isYearly && hasEventEnded(event))) {
-    return {label: 'Propose again', icon: 'autorenew', params: {repeatEventId: event.id}} as const;
-  }
-  return null;
-}
-
 export function MyEventRow({event}: {event: EventDetail}) {
   const openProposalForm = useOpenProposalForm();
-  const action = getAction(event);
+  const action = getProposalAction(event);
 
   return (
     <View className="pb-2 pt-4">
-      <View className="px-5">
-        <DecisionStatusBadge status={event.status} />
+      <View className="flex-row flex-wrap items-center gap-x-1.5 px-5">
+        <View>
+          <DecisionStatusBadge status={event.status} />
+        </View>
+        <EventBadges event={event} />
       </View>
       <EventCard event={event} isCompact />
       {event.rejectReason && (

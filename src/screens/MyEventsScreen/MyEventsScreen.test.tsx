@@ -44,3 +44,9 @@ test('a visitor is asked to sign in', async () => {
 
   expect(await screen.findByRole('button', {name: 'Sign in'})).toBeOnTheScreen();
 });
+
+test('a past event is marked as ended', async () => {
+  renderMyEvents({endAt: '2020-07-10T20:00:00Z'});
+
+  expect(await screen.findByText('Ended')).toBeOnTheScreen();
+});

@@ -3,6 +3,7 @@ import {useInfiniteQuery} from '@tanstack/react-query';
 import {useApiClient} from '@/api/apiClient';
 import {createMyEventsQuery} from '@/api/eventQueries';
 import {EmptyState} from '@/components/EmptyState';
+import {OfflineBanner} from '@/components/OfflineBanner';
 import {PagedList} from '@/components/PagedList';
 import {Screen} from '@/components/Screen';
 import {ScrollContent} from '@/components/ScrollContent';
@@ -23,6 +24,9 @@ export function MyEventsScreen() {
       {isMember || isRestoring ? (
         <PagedList
           query={query}
+          ListHeaderComponent={
+            query.data && <OfflineBanner fetchedAt={query.dataUpdatedAt} className="mx-5" />
+          }
           renderItem={({item}) => <MyEventRow event={item} />}
           errorTitle="Your events didn’t load"
           emptyState={

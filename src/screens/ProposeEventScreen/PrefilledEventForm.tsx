@@ -22,7 +22,7 @@ export function PrefilledEventForm({eventId, mode}: PrefilledEventFormProps) {
     gcTime: 0,
     staleTime: Infinity,
   });
-  const title = mode === 'edit' ? 'Edit event' : 'Propose it again';
+  const title = mode === 'edit' ? 'Edit event' : 'Propose again';
 
   if (!query.data) {
     return (
