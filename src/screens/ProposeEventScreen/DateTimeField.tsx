@@ -16,17 +16,27 @@ import {parseTimeText} from './schedule';
 
 interface DateTimeFieldProps extends UseControllerProps<EventFormValues, 'start' | 'end'> {
   label: string;
+  /** `YYYY-MM-DD`. Earlier days are disabled, as are past ones. */
+  minimumDate?: string | null;
   onSelectDate?: (date: string) => void;
 }
 
 /** The time is typed: a dial or a wheel is hard to use with a tremor or a screen reader. */
-export function DateTimeField({label, onSelectDate, ...controllerProps}: DateTimeFieldProps) {
+export function DateTimeField({
+  label,
+  minimumDate,
+  onSelectDate,
+  ...controllerProps
+}: DateTimeFieldProps) {
   const colors = useColors();
   const {isCramped} = useLayout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isTimeFocused, setIsTimeFocused] = useState(false);
   const {field, fieldState} = useController(controllerProps);
   const {date, timeText} = field.value;
   const error = fieldState.error?.message;
+  const today = getToday();
+  const validBorderClassName = isTimeFocused ? 'border-link' : 'border-outline';
 
   function selectDate(newDate: string) {
     field.onChange({date: newDate, timeText});
@@ -59,13 +69,17 @@ export function DateTimeField({label, onSelectDate, ...controllerProps}: DateTim
           accessibilityHint={error ?? '24-hour time, such as 19:30'}
           value={timeText}
           onChangeText={text => field.onChange({date, timeText: text})}
-          onBlur={normalizeTime}
+          onFocus={() => setIsTimeFocused(true)}
+          onBlur={() => {
+            setIsTimeFocused(false);
+            normalizeTime();
+          }}
           inputMode="numeric"
           placeholder="HH:MM"
           placeholderTextColor={colors.secondary}
           className={clsx(
             'min-h-[52px] rounded-lg border px-3.5 py-3 font-regular text-input text-heading',
-            error ? 'border-negative' : 'border-outline',
+            error ? 'border-negative' : validBorderClassName,
             !isCramped && 'w-[30%]',
           )}
         />
@@ -74,7 +88,11 @@ export function DateTimeField({label, onSelectDate, ...controllerProps}: DateTim
         isOpen={isSheetOpen}
         title={`${label} date`}
         onClose={() => setIsSheetOpen(false)}>
-        <Calendar minimumDate={getToday()} firstDate={date} onSelect={selectDate} />
+        <Calendar
+          minimumDate={minimumDate && minimumDate > today ? minimumDate : today}
+          firstDate={date}
+          onSelect={selectDate}
+        />
       </BottomSheet>
     </Field>
   );

@@ -29,7 +29,7 @@ export function EventForm({title, initialValues, editEventId}: EventFormProps) {
   if (isSent) {
     return (
       <SentForReview
-        message="We will email you when a moderator has decided. You can edit it until then."
+        message="We will e-mail you when a moderator has decided. You can edit it until then."
         action={{
           label: 'My proposed events',
           onPress: () => navigation.dispatch(StackActions.popTo('MyEvents')),

@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {Button} from '@/components/Button';
 import {Notice} from '@/components/Notice';
 import {SearchField} from '@/components/SearchField';
+import {Text} from '@/components/Text';
 import {Field} from '@/components/form/Field';
 import {PickerButton} from '@/components/form/PickerButton';
 import type {Coordinates} from '@/device';
@@ -58,6 +59,11 @@ export function PlaceField({centre, onTypeAddress}: PlaceFieldProps) {
             />
           ) : (
             <Notice message="Choose a city under “Search near” first." />
+          )}
+          {centre && searchText === '' && (
+            <Text color="secondary">
+              Choose a listed place, and people can check its accessibility from your event.
+            </Text>
           )}
           {centre && searchText !== '' && (
             <PlaceMatches

@@ -5,13 +5,14 @@ import {useApiClient} from '@/api/apiClient';
 import {getErrorMessage} from '@/api/errors';
 import {createVenueSearchQuery} from '@/api/eventQueries';
 import type {PlaceSummary} from '@/api/generated';
-import {ListSkeleton} from '@/components/ListSkeleton';
 import {Notice} from '@/components/Notice';
 import {Pressable} from '@/components/Pressable';
+import {Skeleton} from '@/components/Skeleton';
 import {Text} from '@/components/Text';
 import {PlaceThumbnail} from '@/components/places/PlaceThumbnail';
 import type {Coordinates} from '@/device';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {useLayout} from '@/hooks/useLayout';
 import {formatCount} from '@/utils/format';
 
 interface PlaceMatchesProps {
@@ -21,6 +22,7 @@ interface PlaceMatchesProps {
 }
 
 export function PlaceMatches({centre, searchText, onSelect}: PlaceMatchesProps) {
+  const {isCramped} = useLayout();
   const {
     data: places,
     error,
@@ -41,7 +43,12 @@ export function PlaceMatches({centre, searchText, onSelect}: PlaceMatchesProps) 
     );
   }
   if (!places) {
-    return <ListSkeleton label="Looking for places" rowCount={2} />;
+    return (
+      <Skeleton label="Looking for places">
+        <View className="my-2 h-12 w-4/5 rounded-lg bg-neutral-tint" />
+        <View className="my-2 h-12 w-3/5 rounded-lg bg-neutral-tint" />
+      </Skeleton>
+    );
   }
   if (places.length === 0) {
     return <Notice tone="neutral" isAnnounced message="No place within 50 km has that name." />;
@@ -57,7 +64,7 @@ export function PlaceMatches({centre, searchText, onSelect}: PlaceMatchesProps) 
             label={[place.name, ...details].join(', ')}
             onPress={() => onSelect(place)}
             className="flex-row items-center gap-3 py-2">
-            <PlaceThumbnail place={place} size={48} />
+            {!isCramped && <PlaceThumbnail place={place} size={48} />}
             <View className="flex-1">
               <Text variant="label">{place.name}</Text>
               <Text variant="small">{details.join(' · ')}</Text>

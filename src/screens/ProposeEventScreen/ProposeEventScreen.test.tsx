@@ -190,3 +190,12 @@ test('leaving a draft asks first', async () => {
 
   expect(await screen.findByRole('heading', {name: 'Discard your changes?'})).toBeOnTheScreen();
 });
+
+test('the end calendar disables the days before the start', async () => {
+  await renderRepeatForm();
+  await fillSchedule();
+
+  await pressButton(/^End date/);
+
+  expect(screen.getByRole('button', {name: 'Friday 15 January 2027'})).toBeDisabled();
+});

@@ -1,4 +1,4 @@
-import {Controller, useFormContext} from 'react-hook-form';
+import {Controller, useFormContext, useWatch} from 'react-hook-form';
 
 import {SwitchRow} from '@/components/SwitchRow';
 import {FormSection} from '@/components/form/FormSection';
@@ -10,6 +10,7 @@ import {validateDateTime, validateEnd} from './schedule';
 export function ScheduleSection() {
   const {control, getValues, setValue, formState} = useFormContext<EventFormValues>();
   const {isSubmitted} = formState;
+  const minimumEndDate = useWatch({control, name: 'start'}).date;
 
   function prefillEndDate(startDate: string) {
     const end = getValues('end');
@@ -31,6 +32,7 @@ export function ScheduleSection() {
         control={control}
         name="end"
         label="End"
+        minimumDate={minimumEndDate}
         rules={{validate: (end, {start}) => validateEnd(end, start)}}
       />
       <Controller

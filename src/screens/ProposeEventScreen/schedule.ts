@@ -32,7 +32,7 @@ export function convertToWallTime({date, timeText}: DateTimeValue): string | nul
 
 export function validateDateTime(value: DateTimeValue): string | true {
   if (!value.date) {
-    return 'Choose a date.';
+    return value.timeText === '' ? 'Choose a date and enter a time.' : 'Choose a date.';
   }
   return parseTimeText(value.timeText) !== null || 'Enter a 24-hour time, such as 19:30.';
 }
