@@ -13,10 +13,10 @@ import {Text} from '../Text';
 interface AccountStepProps {
   illustration: IllustrationName;
   title: string;
-  message: string;
+  message: ReactNode;
   footer: ReactNode;
   /** Comes last in the scrolling content. */
-  secondaryAction?: ReactNode;
+  secondaryContent?: ReactNode;
   children: ReactNode;
 }
 
@@ -26,12 +26,14 @@ export function AccountStep({
   title,
   message,
   footer,
-  secondaryAction,
+  secondaryContent,
   children,
 }: AccountStepProps) {
   const {isCramped, isTablet} = useLayout();
+  // A fixed footer is far from the field on a tablet, and covers its error with large text.
+  const isFooterInline = isTablet || isCramped;
   return (
-    <Screen isModal footer={!isTablet && footer}>
+    <Screen isModal footer={!isFooterInline && footer}>
       <ScrollContent className={clsx('gap-5 px-5', isTablet && 'pt-10')}>
         {!isCramped && (
           <View className="size-20 items-center justify-center rounded-full bg-info-tint">
@@ -43,9 +45,8 @@ export function AccountStep({
           <Text color="secondary">{message}</Text>
         </View>
         {children}
-        {/* At the bottom of a tablet, the button would be far from its field. */}
-        {isTablet && <View className="gap-2">{footer}</View>}
-        {secondaryAction}
+        {isFooterInline && <View className="gap-2">{footer}</View>}
+        {secondaryContent}
       </ScrollContent>
     </Screen>
   );

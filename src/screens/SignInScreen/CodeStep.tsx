@@ -7,7 +7,9 @@ import {useApiClient} from '@/api/apiClient';
 import {getErrorBody} from '@/api/errors';
 import {type Profile, verifyCode} from '@/api/generated';
 import {Button} from '@/components/Button';
+import {Text} from '@/components/Text';
 import {AccountStep} from '@/components/account/AccountStep';
+import {insertEmailBreak} from '@/components/account/insertEmailBreak';
 import {SubmitError} from '@/components/form/SubmitError';
 import {TextField} from '@/components/form/TextField';
 import {useIsOnline} from '@/hooks/useIsOnline';
@@ -73,8 +75,33 @@ export function CodeStep({email, onChangeEmail, onSignedIn}: CodeStepProps) {
   return (
     <AccountStep
       illustration="envelope"
-      title="Check your e-mail"
-      message={`We sent a 6-digit code to ${email}. It works for 10 minutes.`}
+      title="Enter your code"
+      message={
+        <>
+          We sent 6 digits to{'\n'}
+          <Text variant="action">{insertEmailBreak(email)}</Text>
+        </>
+      }
+      secondaryContent={
+        <View className="-ml-2 items-start">
+          <Button
+            label="Send a new code"
+            variant="text"
+            size="compact"
+            icon="refresh"
+            isDisabled={!isOnline}
+            isLoading={resend.isPending}
+            onPress={resendCode}
+          />
+          <Button
+            label="Change address"
+            variant="text"
+            size="compact"
+            icon="email-edit-outline"
+            onPress={onChangeEmail}
+          />
+        </View>
+      }
       footer={
         <Button
           label="Sign in"
@@ -88,6 +115,7 @@ export function CodeStep({email, onChangeEmail, onSignedIn}: CodeStepProps) {
         name="code"
         rules={CODE_RULE}
         label="Code"
+        hint="It works for 10 minutes. Check your spam folder too."
         inputMode="numeric"
         autoComplete="one-time-code"
         textContentType="oneTimeCode"
@@ -95,24 +123,6 @@ export function CodeStep({email, onChangeEmail, onSignedIn}: CodeStepProps) {
         style={{fontSize: 24, letterSpacing: 6}}
       />
       <SubmitError error={getErrorBody(error)?.fields?.code ? null : error} />
-      <View className="-ml-2 items-start">
-        <Button
-          label="Send a new code"
-          variant="text"
-          size="compact"
-          icon="refresh"
-          isDisabled={!isOnline}
-          isLoading={resend.isPending}
-          onPress={resendCode}
-        />
-        <Button
-          label="Use another address"
-          variant="text"
-          size="compact"
-          icon="email-edit-outline"
-          onPress={onChangeEmail}
-        />
-      </View>
     </AccountStep>
   );
 }

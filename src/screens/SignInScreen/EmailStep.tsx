@@ -14,7 +14,7 @@ import {useRequestCode} from './useRequestCode';
 
 const EMAIL_RULE = {
   validate: (email: string) =>
-    /^\S+@\S+\.\S+$/.test(email.trim()) || 'Enter an e-mail address, like name@example.org.',
+    /^\S+@\S+\.\S+$/.test(email.trim()) || 'Enter an e-mail address, like me@example.org.',
 };
 
 interface EmailStepProps {
@@ -45,8 +45,15 @@ export function EmailStep({initialEmail, onSent}: EmailStepProps) {
       illustration="sunflower"
       title="Sign in or join"
       message="We will e-mail you a code. There is no password to remember."
-      secondaryAction={
-        <Button label="Not now" variant="text" onPress={() => navigation.goBack()} />
+      secondaryContent={
+        <>
+          <View className="gap-3 rounded-xl bg-muted p-4">
+            <IconText icon="lock-outline">Set your needs once. Only you can see them.</IconText>
+            <IconText icon="bookmark-outline">Keep places and events with you offline.</IconText>
+            <IconText icon="star-outline">Help others with your reviews.</IconText>
+          </View>
+          <Button label="Not now" variant="text" onPress={() => navigation.goBack()} />
+        </>
       }
       footer={
         <Button
@@ -69,11 +76,6 @@ export function EmailStep({initialEmail, onSent}: EmailStepProps) {
         onSubmitEditing={sendCode}
       />
       <SubmitError error={getErrorBody(request.error)?.fields?.email ? null : request.error} />
-      <View className="gap-3 rounded-xl bg-muted p-4">
-        <IconText icon="lock-outline">Set your needs once. Only you can see them.</IconText>
-        <IconText icon="bookmark-outline">Keep places and events with you offline.</IconText>
-        <IconText icon="star-outline">Help others with your reviews.</IconText>
-      </View>
     </AccountStep>
   );
 }
