@@ -5,16 +5,12 @@ import {Pressable} from '@/components/Pressable';
 import {Screen} from '@/components/Screen';
 import {ScrollContent} from '@/components/ScrollContent';
 import {Text} from '@/components/Text';
-import {useDevice} from '@/device';
-import {useToast} from '@/hooks/useToast';
+import {useLinks} from '@/hooks/useLinks';
 
 import {CREDIT_GROUPS} from './credits';
 
 export function DataCreditsScreen() {
-  const {links} = useDevice();
-  const showToast = useToast();
-  const openUrl = (url: string) =>
-    links.openUrl(url).catch(() => showToast('No app on this device can open that link.'));
+  const {openUrl} = useLinks();
 
   return (
     <Screen title="Data and credits">

@@ -8,6 +8,7 @@ import {Button} from '@/components/Button';
 import {Notice} from '@/components/Notice';
 import {Screen} from '@/components/Screen';
 import {ScrollContent} from '@/components/ScrollContent';
+import {SectionBand} from '@/components/SectionBand';
 import {SwitchRow} from '@/components/SwitchRow';
 import {Field} from '@/components/form/Field';
 import {SubmitError} from '@/components/form/SubmitError';
@@ -80,7 +81,10 @@ export function EditNeedsScreen() {
             <NeedsChecklist selectedIds={field.value} onChange={field.onChange} hasDescriptions />
           )}
         />
-        <View className="-mt-5 gap-4 border-t border-divider pt-5">
+        <View className="-mx-5 -mt-2">
+          <SectionBand />
+        </View>
+        <View className="gap-4">
           <Controller
             control={control}
             name="radiusKm"

@@ -49,7 +49,7 @@ export function AccountRows() {
       <ConfirmationSheet
         isOpen={openSheet === 'signOut'}
         title="Sign out?"
-        message="Your needs, saved places and recent searches will be removed from this device. Your needs and saved places come back when you sign in."
+        message="This device will forget your needs, saved items and recent searches. Needs and saved items come back when you sign in."
         confirmLabel="Sign out"
         isLoading={signOut.isPending}
         errorMessage={signOut.error && getErrorMessage(signOut.error)}
@@ -59,7 +59,7 @@ export function AccountRows() {
       <ConfirmationSheet
         isOpen={openSheet === 'deletion'}
         title="Delete your account?"
-        message="We will erase your e-mail address, name, needs and saved items. Your reviews and events stay, without your name. This cannot be undone."
+        message="This cannot be undone. We will erase your e-mail address, name, needs and saved items. Your reviews, events and suggestions stay, without your name."
         confirmLabel="Delete account"
         isDestructive
         isLoading={deletion.isPending}

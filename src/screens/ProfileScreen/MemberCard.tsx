@@ -7,11 +7,12 @@ import {Icon} from '@/components/Icon';
 import {Pressable} from '@/components/Pressable';
 import {Text} from '@/components/Text';
 import {Avatar} from '@/components/account/Avatar';
+import {insertEmailBreak} from '@/components/account/insertEmailBreak';
 import {useLayout} from '@/hooks/useLayout';
 
 export function MemberCard({profile: {displayName, email, role}}: {profile: Profile}) {
   const navigation = useNavigation();
-  const {isCramped} = useLayout();
+  const {isCramped, isNarrow} = useLayout();
   const name = displayName ?? 'Add your name';
   const isModerator = role === 'moderator';
 
@@ -24,12 +25,12 @@ export function MemberCard({profile: {displayName, email, role}}: {profile: Prof
       {!isCramped && <Avatar name={displayName} isLarge />}
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-2">
-          <Text variant="title" role="none" className="min-w-0 shrink">
+          <Text variant={isNarrow ? 'heading' : 'title'} role="none" className="min-w-0 shrink">
             {name}
           </Text>
           <Icon name="pencil-outline" size={20} color="link" />
         </View>
-        <Text variant="small">{email}</Text>
+        <Text variant="small">{insertEmailBreak(email)}</Text>
         {isModerator && <Badge label="Moderator" tone="info" icon="shield-check" />}
       </View>
     </Pressable>

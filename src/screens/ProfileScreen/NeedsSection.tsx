@@ -34,7 +34,7 @@ export function NeedsSection() {
       </View>
       <View className="gap-1.5">
         <IconText icon="map-marker-radius-outline">
-          {`Within ${radiusKm} km${certifiedOnly ? ' · certified only' : ''}`}
+          {`Searches within ${radiusKm} km${certifiedOnly ? ' · certified only' : ''}`}
         </IconText>
         {hasNeeds && (
           <IconText icon={profile ? 'lock-outline' : 'timer-sand'}>
