@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import {type Page, expect} from '@playwright/test';
 import dayjs from 'dayjs';
 import path from 'node:path';
 
@@ -6,6 +6,8 @@ import {PROJECT_DIRECTORY} from '../../dev/runner/stackSettings';
 import {createMember} from '../support/accounts';
 import {enterSchedule, typeAddress} from '../support/eventForm';
 import {type Walk, fillField, pressControl} from './walk';
+
+const FESTIVAL_NAME = /^Harbour Lights Festival/;
 
 async function fillProposal(page: Page): Promise<void> {
   await fillField(page, 'Title', 'Quiet hour at the pool');
@@ -23,14 +25,53 @@ async function addPhoto(page: Page): Promise<void> {
   await page.getByRole('progressbar').waitFor({state: 'detached'});
 }
 
+async function selectDateRange(page: Page): Promise<void> {
+  await pressControl(page, 'Next month');
+  await pressControl(page, /^\w+day 9 /);
+  await pressControl(page, /^\w+day 20 /);
+}
+
+/** The virtualised list renders a row only once it is near the viewport. */
+async function scrollToEvent(page: Page, name: RegExp): Promise<void> {
+  const rows = page.getByRole('button', {name: /\. Access: /});
+  await expect(async () => {
+    await rows.last().scrollIntoViewIfNeeded();
+    await expect(page.getByRole('button', {name})).toBeVisible({timeout: 500});
+  }).toPass();
+}
+
 export const EVENT_WALKS: Walk[] = [
   {
     name: 'event',
     roles: ['member', 'visitor'],
     steps: [
       {screen: 'events', route: 'Events', control: 'Events'},
-      {screen: 'dates-sheet', control: 'Choose dates', shouldGoBack: true},
-      {screen: 'event', route: 'EventDetail', control: /^Relaxed morning at the museum/},
+      {screen: 'dates-sheet', control: /^Choose dates/, shouldGoBack: true},
+      {screen: 'event-saved', control: /^Relaxed morning at the museum/, shouldGoBack: true},
+      // An event that is not saved, so that it has loading and failed states.
+      {screen: 'event', route: 'EventDetail', control: /^Wheel and walk/},
+    ],
+  },
+  {
+    name: 'date range',
+    roles: ['visitor'],
+    steps: [
+      {control: 'Events'},
+      {control: /^Choose dates/},
+      {screen: 'dates-sheet-complete', perform: selectDateRange, isInPlace: true},
+      {screen: 'events-in-range', control: 'Show events', isInPlace: true},
+    ],
+  },
+  {
+    name: 'festival',
+    roles: ['visitor'],
+    steps: [
+      {control: 'Events'},
+      {
+        screen: 'event-festival',
+        perform: page => scrollToEvent(page, FESTIVAL_NAME),
+        control: FESTIVAL_NAME,
+      },
     ],
   },
   {
@@ -76,6 +117,21 @@ export const EVENT_WALKS: Walk[] = [
     ],
   },
   {
+    name: 'failed proposal',
+    roles: ['member'],
+    steps: [
+      {control: 'Events'},
+      {control: 'Propose an event'},
+      {perform: fillProposal, isInPlace: true},
+      {
+        screen: 'propose-event-unavailable',
+        perform: page => page.route(/\/api\/events$/, route => route.abort()),
+        control: 'Send for review',
+        isInPlace: true,
+      },
+    ],
+  },
+  {
     name: 'own event',
     roles: ['member'],
     steps: [
@@ -83,7 +139,7 @@ export const EVENT_WALKS: Walk[] = [
       {screen: 'my-events', route: 'MyEvents', control: /^My proposed events/},
       {screen: 'event-rejected', control: /^Comedy night with interpreters/, shouldGoBack: true},
       {screen: 'event-pending', control: /^Board game afternoon/, shouldGoBack: true},
-      {screen: 'edit-event', control: 'Edit: Board game afternoon'},
+      {screen: 'edit-event', control: /^Edit: Board game afternoon/},
     ],
   },
   {

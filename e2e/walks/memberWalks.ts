@@ -33,7 +33,21 @@ export const MEMBER_WALKS: Walk[] = [
         control: 'Sign in',
         isInPlace: true,
       },
+      {
+        screen: 'sign-in-unavailable',
+        perform: async page => {
+          await page.route(/\/api\/auth\/verify/, route => route.abort());
+          await fillField(page, 'Code', '123456');
+        },
+        control: 'Sign in',
+        isInPlace: true,
+      },
     ],
+  },
+  {
+    name: 'visitor needs',
+    roles: ['visitor'],
+    steps: [{control: 'Profile'}, {screen: 'edit-needs-none', control: 'Set my needs'}],
   },
   {
     name: 'first sign-in',

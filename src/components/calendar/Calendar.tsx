@@ -1,8 +1,10 @@
+import clsx from 'clsx';
 import type {Dayjs} from 'dayjs';
 import {useState} from 'react';
 import {View} from 'react-native';
 
 import {useDevice} from '@/device';
+import {useLayout} from '@/hooks/useLayout';
 import {DATE_FORMAT, parseWallTime} from '@/utils/wallTime';
 
 import {IconButton} from '../IconButton';
@@ -37,6 +39,7 @@ function listWeeks(month: Dayjs): (string | null)[][] {
 /** Not a library's calendar: here each day speaks its full date and state, and its text scales. */
 export function Calendar({minimumDate, firstDate, lastDate, onSelect}: CalendarProps) {
   const {accessibility} = useDevice();
+  const {isCramped, isNarrow} = useLayout();
   const [month, setMonth] = useState(() =>
     parseWallTime(firstDate ?? minimumDate).startOf('month'),
   );
@@ -49,7 +52,7 @@ export function Calendar({minimumDate, firstDate, lastDate, onSelect}: CalendarP
 
   return (
     // Seven 44 pt targets need part of the gutter on a 320 pt screen.
-    <View className="-mx-3.5 gap-0.5">
+    <View className={clsx('gap-0.5', isNarrow && '-mx-3.5')}>
       <View className="flex-row items-center">
         <IconButton
           icon="chevron-left"
@@ -58,7 +61,7 @@ export function Calendar({minimumDate, firstDate, lastDate, onSelect}: CalendarP
           onPress={() => changeMonth(-1)}
         />
         <Text variant="heading" className="flex-1 text-center">
-          {month.format(MONTH_FORMAT)}
+          {month.format(isCramped ? 'MMM YYYY' : MONTH_FORMAT)}
         </Text>
         <IconButton icon="chevron-right" label="Next month" onPress={() => changeMonth(1)} />
       </View>

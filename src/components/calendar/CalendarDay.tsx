@@ -1,9 +1,13 @@
 import clsx from 'clsx';
 
+import {useLayout} from '@/hooks/useLayout';
 import {formatLongDate, getToday, parseWallTime} from '@/utils/wallTime';
 
 import {Pressable} from '../Pressable';
 import {Text} from '../Text';
+
+/** Above this scale, two digits are wider than a seventh of a phone. */
+const MAXIMUM_FONT_SCALE = 2;
 
 interface CalendarDayProps {
   date: string;
@@ -14,8 +18,10 @@ interface CalendarDayProps {
 }
 
 export function CalendarDay({date, isEndpoint, isInRange, ...props}: CalendarDayProps) {
+  const {isCramped} = useLayout();
   const isToday = date === getToday();
   const isSelected = isEndpoint || isInRange;
+  const regularVariant = isSelected ? 'strong' : 'body';
   return (
     <Pressable
       role="button"
@@ -29,7 +35,10 @@ export function CalendarDay({date, isEndpoint, isInRange, ...props}: CalendarDay
         isInRange && !isEndpoint && 'bg-info-tint',
       )}
       {...props}>
-      <Text variant={isSelected ? 'strong' : 'body'} color={isEndpoint ? 'onPrimary' : undefined}>
+      <Text
+        variant={isCramped ? 'smallLabel' : regularVariant}
+        color={isEndpoint ? 'onPrimary' : undefined}
+        maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}>
         {parseWallTime(date).date()}
       </Text>
     </Pressable>

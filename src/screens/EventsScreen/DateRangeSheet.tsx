@@ -1,17 +1,21 @@
 import {useState} from 'react';
+import {View} from 'react-native';
 
 import {Button} from '@/components/Button';
+import {ChipGroup} from '@/components/ChipGroup';
 import {Text} from '@/components/Text';
 import {Calendar} from '@/components/calendar/Calendar';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {useLayout} from '@/hooks/useLayout';
 import {BottomSheet} from '@/modals/BottomSheet';
 import {formatShortDate, getToday} from '@/utils/wallTime';
 
-import {type DateRange, formatRange} from './dateRanges';
+import {RANGE_PRESETS, type RangeChoice, formatRange} from './dateRanges';
 
 interface DateRangeSheetProps {
   isOpen: boolean;
-  onApply: (range: DateRange) => void;
+  range: RangeChoice;
+  onApply: (range: RangeChoice) => void;
   onClose: () => void;
 }
 
@@ -22,7 +26,8 @@ function describeSelection(from: string | null, to: string | null): string {
   return to ? formatRange({from, to}) : `From ${formatShortDate(from)}. Choose the last day.`;
 }
 
-export function DateRangeSheet({isOpen, onApply, onClose}: DateRangeSheetProps) {
+export function DateRangeSheet({isOpen, range, onApply, onClose}: DateRangeSheetProps) {
+  const {isCramped} = useLayout();
   const [from, setFrom] = useState<string | null>(null);
   const [to, setTo] = useState<string | null>(null);
   const description = describeSelection(from, to);
@@ -49,6 +54,11 @@ export function DateRangeSheet({isOpen, onApply, onClose}: DateRangeSheetProps) 
           onPress={() => from && onApply({from, to: to ?? from})}
         />
       }>
+      {isCramped && (
+        <View className="mb-4">
+          <ChipGroup label="Dates" options={RANGE_PRESETS} value={range} onChange={onApply} />
+        </View>
+      )}
       <Text color="secondary" className="mb-2">
         {description}
       </Text>

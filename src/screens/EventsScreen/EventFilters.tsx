@@ -26,17 +26,19 @@ export function EventFilters({
 }: EventFiltersProps) {
   const {isCramped, isWide} = useLayout();
   const locationName = origin.city?.name ?? 'Your location';
-  const customRangeText = typeof range === 'string' ? null : formatRange(range);
+  // Stacked presets would fill the window, so with `isCramped` they are in the date sheet.
+  const inlinePresets = isCramped ? [] : RANGE_PRESETS;
+  const rangeText = isCramped || typeof range !== 'string' ? formatRange(range) : null;
   const chips = (
     <>
       <Chip
-        label={customRangeText ?? 'Dates'}
-        accessibleLabel={customRangeText ? `Choose dates, ${customRangeText}` : 'Choose dates'}
+        label={rangeText ?? 'Dates'}
+        accessibleLabel={rangeText ? `Choose dates, ${rangeText}` : 'Choose dates'}
         icon="calendar-range"
-        isSelected={customRangeText !== null}
+        isSelected={rangeText !== null}
         onPress={onChooseDates}
       />
-      {RANGE_PRESETS.map(({value, label}) => (
+      {inlinePresets.map(({value, label}) => (
         <Chip
           key={value}
           role="radio"

@@ -22,10 +22,17 @@ interface EventListProps {
   origin: Coordinates;
   range: RangeChoice;
   onChangeRange: (range: RangeChoice) => void;
+  onChooseCity: () => void;
   header: ReactNode;
 }
 
-export function EventList({origin: {lat, lon}, range, onChangeRange, header}: EventListProps) {
+export function EventList({
+  origin: {lat, lon},
+  range,
+  onChangeRange,
+  onChooseCity,
+  header,
+}: EventListProps) {
   const openProposalForm = useOpenProposalForm();
   const query = useInfiniteQuery(
     createEventListQuery(useApiClient(), {lat, lon, ...resolveRange(range, getToday())}),
@@ -35,6 +42,18 @@ export function EventList({origin: {lat, lon}, range, onChangeRange, header}: Ev
   useAnnouncement(
     events && `${query.hasNextPage ? 'More than ' : ''}${formatCount(events.length, 'event')}`,
   );
+  const emptyStateProps =
+    range === 'year'
+      ? {
+          title: 'No events here yet',
+          message: 'Try another city, or tell everyone about an event you know.',
+          action: {label: 'Choose another city', onPress: onChooseCity},
+        }
+      : {
+          title: 'No events on these dates',
+          message: 'Try other dates, or tell everyone about an event you know.',
+          action: {label: 'Show the next 12 months', onPress: () => onChangeRange('year')},
+        };
 
   return (
     <PagedList
@@ -64,20 +83,8 @@ export function EventList({origin: {lat, lon}, range, onChangeRange, header}: Ev
       )}
       errorTitle="Events didn’t load"
       emptyState={
-        <EmptyState
-          illustration="calendar"
-          title={range === 'year' ? 'No events here yet' : 'No events on these dates'}
-          message="Try other dates or another city, or tell everyone about an event you know."
-          action={
-            range === 'year'
-              ? undefined
-              : {label: 'Show the next 12 months', onPress: () => onChangeRange('year')}
-          }>
-          <Button
-            label="Propose an event"
-            variant={range === 'year' ? 'primary' : 'secondary'}
-            onPress={() => openProposalForm()}
-          />
+        <EmptyState illustration="calendar" {...emptyStateProps}>
+          <Button label="Propose an event" variant="secondary" onPress={() => openProposalForm()} />
         </EmptyState>
       }
     />

@@ -118,3 +118,20 @@ test('proposing offline says so', async () => {
 
   expect(device.calls.announcements).toEqual(['You are offline', 'You are offline']);
 });
+
+test('with large text, a preset is chosen in the date sheet', async () => {
+  const app = renderEvents(undefined, createFakeDevice({fontScale: 3}));
+
+  await pressButton('Choose dates, Next 12 months');
+  await userEvent.press(screen.getByRole('radio', {name: 'This weekend'}));
+
+  expect(getLastSearch(app)).toMatchObject({from: '2027-01-16', to: '2027-01-17'});
+});
+
+test('an empty year offers another city', async () => {
+  renderEvents([]);
+
+  await pressButton('Choose another city');
+
+  expect(screen.getByRole('searchbox', {name: 'City'})).toBeOnTheScreen();
+});

@@ -44,6 +44,7 @@ export function EventsScreen() {
               origin={origin}
               range={range}
               onChangeRange={setRange}
+              onChooseCity={cityPrompt.openPrompt}
               header={!isWide && filters}
             />
           </View>
@@ -69,6 +70,7 @@ export function EventsScreen() {
       <CityPromptSheet {...cityPrompt.sheetProps} />
       <DateRangeSheet
         isOpen={isDateSheetOpen}
+        range={range}
         onClose={() => setIsDateSheetOpen(false)}
         onApply={newRange => {
           setRange(newRange);

@@ -1,4 +1,4 @@
-import {resolveRange} from './dateRanges';
+import {formatRange, resolveRange} from './dateRanges';
 
 test.each([
   ['Monday', '2027-01-11'],
@@ -14,4 +14,12 @@ test('this month ends on its last day', () => {
 
 test('the next 12 months end a year from today', () => {
   expect(resolveRange('year', '2027-01-10')).toEqual({to: '2028-01-10'});
+});
+
+test.each([
+  ['2027-02-09', '2027-02-09', '9 Feb 2027'],
+  ['2027-02-09', '2027-03-20', '9 Feb to 20 Mar 2027'],
+  ['2027-12-30', '2028-01-02', '30 Dec 2027 to 2 Jan 2028'],
+])('the range from %s to %s is formatted as "%s"', (from, to, expectedText) => {
+  expect(formatRange({from, to})).toBe(expectedText);
 });

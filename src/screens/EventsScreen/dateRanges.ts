@@ -33,6 +33,15 @@ export function resolveRange(choice: RangeChoice, today: string): Partial<DateRa
   }
 }
 
-export function formatRange({from, to}: DateRange): string {
-  return from === to ? formatShortDate(from) : `${formatShortDate(from)} to ${formatShortDate(to)}`;
+export function formatRange(choice: RangeChoice): string {
+  if (typeof choice === 'string') {
+    return RANGE_PRESETS.find(({value}) => value === choice)!.label;
+  }
+  const {from, to} = choice;
+  const firstDate = parseWallTime(from);
+  if (from === to) {
+    return formatShortDate(from);
+  }
+  const isSameYear = firstDate.isSame(parseWallTime(to), 'year');
+  return `${isSameYear ? firstDate.format('D MMM') : formatShortDate(from)} to ${formatShortDate(to)}`;
 }
