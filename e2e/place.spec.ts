@@ -51,6 +51,17 @@ test('rotating a tablet keeps unfolded facts open', async ({page}) => {
   await expect(page.getByRole('group', {name: 'Induction loop: Unknown'})).toBeVisible();
 });
 
+test('rotating a tablet keeps a photo open', async ({page}) => {
+  await page.setViewportSize({width: 700, height: 1100});
+  await openSamplePlace(page, 'The Linden Café');
+  await page.getByRole('button', {name: /^Photo 1 of/}).click();
+
+  await page.setViewportSize({width: 1100, height: 700});
+  await page.getByRole('button', {name: 'Next'}).click();
+
+  await expect(page.getByRole('heading', {name: 'Photo 2 of 3'})).toBeVisible();
+});
+
 test('dragging a tour to the right looks left', async ({page}) => {
   // Without the flick's momentum, the heading depends on the distance alone.
   await page.emulateMedia({reducedMotion: 'reduce'});

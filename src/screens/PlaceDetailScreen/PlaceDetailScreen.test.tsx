@@ -170,6 +170,22 @@ describe('overview', () => {
     expect(screen.queryByText('by appointment')).toBeNull();
   });
 
+  test('a closed place offers no directions and no match with the user’s needs', async () => {
+    await openPlace({status: 'closed'}, {needs: ['wheelchair_access']});
+
+    expect(screen.queryByRole('button', {name: 'Directions'})).toBeNull();
+    expect(screen.queryByRole('heading', {name: /^Your needs/})).toBeNull();
+  });
+
+  test('the ratings open the reviews', async () => {
+    await openPlace({ratingAvg: 4.6, ratingCount: 28, accessibilityRatingAvg: 4.8});
+
+    await pressButton('Rated 4.6 out of 5 from 28 reviews, Access rated 4.8 out of 5');
+
+    expect(screen.queryByRole('heading', {name: 'Mobility'})).toBeNull();
+    expect(screen.getByRole('heading', {name: 'Reviews'})).toBeVisible();
+  });
+
   test('acceptance check 11: a place without a tour has no tour button', async () => {
     await openPlace({tourVideoUrl: null});
 

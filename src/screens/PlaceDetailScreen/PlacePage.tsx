@@ -10,6 +10,7 @@ import {ReviewsSection} from '@/components/reviews/ReviewsSection';
 import {useExperiencedCounts} from '@/hooks/useExperiencedCounts';
 import {useLayout} from '@/hooks/useLayout';
 
+import {PhotoSheet} from './components/PhotoSheet';
 import {PlaceActions} from './components/PlaceActions';
 import {PlaceHeader} from './components/PlaceHeader';
 import {AccessibilitySection} from './sections/AccessibilitySection';
@@ -28,6 +29,11 @@ interface PlacePageProps {
 export function PlacePage({place, distanceMeters, banner}: PlacePageProps) {
   const {isWide, isCramped} = useLayout();
   const [isScrolled, setIsScrolled] = useState(false);
+  // Not in the overview, which remounts when a rotation changes the number of panes.
+  const [photoSheet, setPhotoSheet] = useState({isOpen: false, index: 0});
+  const openPhoto = (index: number) => setPhotoSheet({isOpen: true, index});
+  // Nothing on the page of a closed place may invite a visit.
+  const isClosed = place.status === 'closed';
   // With large text, a fixed bar would cover a third of the screen.
   const hasBottomBar = !isWide && !isCramped;
   const experiencedCounts = useExperiencedCounts({targetType: 'place', targetId: place.id});
@@ -35,22 +41,31 @@ export function PlacePage({place, distanceMeters, banner}: PlacePageProps) {
   const overview = (
     <View className="gap-4 px-5 pb-4">
       {banner}
-      <OverviewSection place={place} distanceMeters={distanceMeters} hasActions={!hasBottomBar} />
+      <OverviewSection
+        place={place}
+        distanceMeters={distanceMeters}
+        hasActions={!hasBottomBar && !isClosed}
+        onPhotoPress={openPhoto}
+      />
     </View>
   );
 
   return (
     <Screen
       header={<PlaceHeader place={place} isNameVisible={isScrolled && !isWide && !isCramped} />}
-      footer={hasBottomBar && <PlaceActions place={place} />}>
+      footer={hasBottomBar && !isClosed && <PlaceActions place={place} />}>
       <TwoPaneContent
         overview={overview}
         scrollEventThrottle={100}
         onScroll={({nativeEvent}) =>
           setIsScrolled(nativeEvent.contentOffset.y > NAME_HIDDEN_OFFSET)
         }>
-        <NeedsSection place={place} experiencedCounts={experiencedCounts} />
-        <SectionBand />
+        {!isClosed && (
+          <>
+            <NeedsSection place={place} experiencedCounts={experiencedCounts} />
+            <SectionBand />
+          </>
+        )}
         <AccessibilitySection place={place} experiencedCounts={experiencedCounts} />
         <SectionBand />
         {place.status === 'listed' && (
@@ -61,6 +76,12 @@ export function PlacePage({place, distanceMeters, banner}: PlacePageProps) {
         )}
         <ReviewsSection targetType="place" targetId={place.id} targetName={place.name} />
       </TwoPaneContent>
+      <PhotoSheet
+        {...photoSheet}
+        photos={place.photos}
+        onIndexChange={openPhoto}
+        onClose={() => setPhotoSheet({...photoSheet, isOpen: false})}
+      />
     </Screen>
   );
 }

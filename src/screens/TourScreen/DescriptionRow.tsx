@@ -37,7 +37,10 @@ export function DescriptionRow({placeName, description}: DescriptionRowProps) {
         </View>
         <Icon name="chevron-right" size={22} color="secondary" />
       </Pressable>
-      <BottomSheet isOpen={isSheetOpen} title={placeName} onClose={() => setIsSheetOpen(false)}>
+      <BottomSheet isOpen={isSheetOpen} title="Description" onClose={() => setIsSheetOpen(false)}>
+        <Text variant="strong" className="mb-1">
+          {placeName}
+        </Text>
         <Text>{description}</Text>
       </BottomSheet>
     </>

@@ -6,6 +6,7 @@ import type {PlaceFact} from '@/api/generated';
 import {Icon} from '@/components/Icon';
 import {Pressable} from '@/components/Pressable';
 import {Text} from '@/components/Text';
+import {useLayout} from '@/hooks/useLayout';
 
 import {type ExperiencedCounts, hasInformation} from '../placeFacts';
 import {FactRow} from './FactRow';
@@ -17,10 +18,11 @@ interface FactGroupProps {
 }
 
 export function FactGroup({title, facts, experiencedCounts}: FactGroupProps) {
+  const {isCramped} = useLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleFacts = facts.filter(fact => hasInformation(fact, experiencedCounts));
   const foldedFacts = facts.filter(fact => !visibleFacts.includes(fact));
-  const hasVisibleFacts = visibleFacts.length > 0;
+  const isSingleRow = visibleFacts.length === 0 && !isCramped;
 
   const renderFact = (fact: PlaceFact) => (
     <FactRow
@@ -31,11 +33,8 @@ export function FactGroup({title, facts, experiencedCounts}: FactGroupProps) {
   );
 
   return (
-    <View className="border-b border-divider py-1.5">
-      <View
-        className={clsx(
-          !hasVisibleFacts && 'flex-row flex-wrap items-center justify-between gap-x-3',
-        )}>
+    <View className="py-1.5">
+      <View className={clsx(isSingleRow && 'flex-row items-center justify-between gap-x-3')}>
         <Text variant="strong" role="heading" className="shrink py-2.5">
           {title}
         </Text>
@@ -46,7 +45,10 @@ export function FactGroup({title, facts, experiencedCounts}: FactGroupProps) {
             label={`${foldedFacts.length} unknown in ${title}`}
             aria-expanded={isExpanded}
             onPress={() => setIsExpanded(!isExpanded)}
-            className="flex-row items-center justify-end gap-1">
+            className={clsx(
+              'flex-row items-center gap-1',
+              isCramped ? 'justify-between' : 'justify-end',
+            )}>
             <Text variant="smallLabel" color="secondary">
               {`${foldedFacts.length} unknown`}
             </Text>

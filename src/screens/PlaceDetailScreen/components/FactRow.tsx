@@ -27,7 +27,7 @@ export function FactRow({fact, reviewerCount}: FactRowProps) {
       accessible
       role="group"
       aria-label={[`${label}: ${valueLabel}`, fact.note, ...evidence].filter(Boolean).join(', ')}
-      className="flex-row gap-3 py-2.5">
+      className={clsx('flex-row gap-3', isCramped ? 'py-4' : 'py-2.5')}>
       {!isCramped && <Icon name={getCriterionIcon(fact.criterionId)} color="body" />}
       <View className="flex-1 gap-0.5">
         <View className={clsx('gap-x-3 gap-y-1', !isCramped && 'flex-row justify-between')}>

@@ -6,20 +6,16 @@ import {Badge} from '@/components/Badge';
 import {Icon} from '@/components/Icon';
 import {Pressable} from '@/components/Pressable';
 
-import {PhotoSheet} from './PhotoSheet';
-
 const GAP = 8;
 const ASPECT_RATIO = 3 / 2;
 
-export function PhotoStrip({photos}: {photos: PlaceImage[]}) {
-  const [stripWidth, setStripWidth] = useState(0);
-  const [openIndex, setOpenIndex] = useState(0);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+interface PhotoStripProps {
+  photos: PlaceImage[];
+  onPhotoPress: (index: number) => void;
+}
 
-  function openPhoto(index: number): void {
-    setOpenIndex(index);
-    setIsSheetOpen(true);
-  }
+export function PhotoStrip({photos, onPhotoPress}: PhotoStripProps) {
+  const [stripWidth, setStripWidth] = useState(0);
 
   return (
     <View
@@ -37,7 +33,7 @@ export function PhotoStrip({photos}: {photos: PlaceImage[]}) {
             key={photo.url}
             role="button"
             label={`Photo ${index + 1} of ${photos.length}: ${photo.description}`}
-            onPress={() => openPhoto(index)}
+            onPress={() => onPhotoPress(index)}
             className="items-center justify-center overflow-hidden rounded-xl bg-muted"
             style={{width: stripWidth}}>
             <Icon name="image-outline" size={32} color="outline" />
@@ -58,13 +54,6 @@ export function PhotoStrip({photos}: {photos: PlaceImage[]}) {
           </Pressable>
         ))}
       </ScrollView>
-      <PhotoSheet
-        isOpen={isSheetOpen}
-        photos={photos}
-        index={openIndex}
-        onIndexChange={setOpenIndex}
-        onClose={() => setIsSheetOpen(false)}
-      />
     </View>
   );
 }

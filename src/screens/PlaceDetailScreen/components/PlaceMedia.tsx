@@ -11,7 +11,12 @@ import {useLayout} from '@/hooks/useLayout';
 import {CategoryBanner} from './CategoryBanner';
 import {PhotoStrip} from './PhotoStrip';
 
-export function PlaceMedia({place}: {place: PlaceDetail}) {
+interface PlaceMediaProps {
+  place: PlaceDetail;
+  onPhotoPress: (index: number) => void;
+}
+
+export function PlaceMedia({place, onPhotoPress}: PlaceMediaProps) {
   const navigation = useNavigation();
   const {isWide, isCramped} = useLayout();
   const hasPhotos = place.photos.length > 0;
@@ -24,7 +29,7 @@ export function PlaceMedia({place}: {place: PlaceDetail}) {
     <View className={clsx('gap-2', isTourBeside && 'flex-row')}>
       {hasPhotos && (
         <View className={clsx(isTourBeside && 'flex-1')}>
-          <PhotoStrip photos={place.photos} />
+          <PhotoStrip photos={place.photos} onPhotoPress={onPhotoPress} />
         </View>
       )}
       {!hasPhotos && isWide && <CategoryBanner place={place} />}

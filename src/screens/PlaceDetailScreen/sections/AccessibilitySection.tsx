@@ -1,6 +1,8 @@
+import {Fragment} from 'react';
 import {View} from 'react-native';
 
 import type {PlaceDetail} from '@/api/generated';
+import {Divider} from '@/components/Divider';
 import {Notice} from '@/components/Notice';
 import {Text} from '@/components/Text';
 import {useCriteria} from '@/hooks/useCriteria';
@@ -27,7 +29,7 @@ export function AccessibilitySection({place, experiencedCounts}: AccessibilitySe
     .filter(group => group.facts.length > 0);
 
   return (
-    <View className="gap-3 px-5 py-5">
+    <View className="gap-3 px-5 pb-2 pt-5">
       <Text variant="title">Accessibility</Text>
       {place.certified && (
         <Notice
@@ -43,22 +45,23 @@ export function AccessibilitySection({place, experiencedCounts}: AccessibilitySe
         />
       )}
       <View>
-        {groups.map(({label, facts}) => (
-          <FactGroup
-            key={label}
-            title={label}
-            facts={facts}
-            experiencedCounts={experiencedCounts}
-          />
+        {groups.map(({label, facts}, index) => (
+          <Fragment key={label}>
+            {index > 0 && <Divider />}
+            <FactGroup title={label} facts={facts} experiencedCounts={experiencedCounts} />
+          </Fragment>
         ))}
+        {place.attributions.length > 0 && (
+          <View className="border-t border-divider pb-2 pt-4">
+            <Text variant="smallLabel" role="heading">
+              Sources
+            </Text>
+            {place.attributions.map(attribution => (
+              <AttributionLink key={attribution.text} attribution={attribution} />
+            ))}
+          </View>
+        )}
       </View>
-      {place.attributions.length > 0 && (
-        <View>
-          {place.attributions.map(attribution => (
-            <AttributionLink key={attribution.text} attribution={attribution} />
-          ))}
-        </View>
-      )}
     </View>
   );
 }

@@ -14,7 +14,7 @@ import {PlaceMedia} from '../components/PlaceMedia';
 
 const STATUS_MESSAGES = {
   unlisted: 'This place is no longer listed. What you see here may be out of date.',
-  closed: 'This place has closed. What you see here may be out of date.',
+  closed: 'This place has closed for good. What you see here may be out of date.',
 };
 
 /** A nearby city gets its own line: it is not part of the address. */
@@ -28,9 +28,15 @@ interface OverviewSectionProps {
   distanceMeters?: number;
   /** Shows the actions here, for layouts without a bottom bar. */
   hasActions: boolean;
+  onPhotoPress: (index: number) => void;
 }
 
-export function OverviewSection({place, distanceMeters, hasActions}: OverviewSectionProps) {
+export function OverviewSection({
+  place,
+  distanceMeters,
+  hasActions,
+  onPhotoPress,
+}: OverviewSectionProps) {
   const {isWide} = useLayout();
   const address = formatAddress(place);
   return (
@@ -39,7 +45,7 @@ export function OverviewSection({place, distanceMeters, hasActions}: OverviewSec
       {place.status !== 'listed' && (
         <Notice tone="negative" message={STATUS_MESSAGES[place.status]} isAnnounced={false} />
       )}
-      <PlaceMedia place={place} />
+      <PlaceMedia place={place} onPhotoPress={onPhotoPress} />
       {hasActions && <PlaceActions place={place} />}
       <View>
         {address !== '' && (
