@@ -1,7 +1,12 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
-import {type FieldValues, FormProvider, type UseFormReturn} from 'react-hook-form';
+import {
+  type FieldErrors,
+  type FieldValues,
+  FormProvider,
+  type UseFormReturn,
+} from 'react-hook-form';
 
 import {MY_CORRECTIONS_KEY} from '@/api/correctionQueries';
 import {useIsOnline} from '@/hooks/useIsOnline';
@@ -19,6 +24,14 @@ interface SuggestionFormProps<Values extends FieldValues> {
   form: UseFormReturn<Values>;
   onSend: (values: Values) => Promise<unknown>;
   children: ReactNode;
+}
+
+/** For a toast, since an invalid field can be off screen. */
+function summarizeErrors(errors: FieldErrors): string {
+  const messages = Object.values(errors).map(error => error?.message);
+  return messages.length === 1
+    ? String(messages[0])
+    : `Check the ${messages.length} marked answers.`;
 }
 
 /** The screen around any suggestion's fields: sending, failure, offline and the thank-you. */
@@ -64,8 +77,7 @@ export function SuggestionForm<Values extends FieldValues>({
             isLoading={submission.isPending}
             onPress={form.handleSubmit(
               values => submission.mutate(values),
-              // The invalid field can be off screen.
-              () => showToast('Not sent. Check the marked answers.'),
+              errors => showToast(`Not sent. ${summarizeErrors(errors)}`),
             )}
           />
         </>

@@ -26,7 +26,7 @@ export function ReportClosureScreen({route}: RootScreenProps<'ReportClosure'>) {
         <NoteField
           label="How do you know?"
           hint="Only moderators read this."
-          placeholder="For example: the unit is empty and has a To Let sign"
+          placeholder="For example: the shop is empty"
         />
       </FormSection>
     </SuggestionForm>

@@ -48,7 +48,7 @@ export function CriterionPicker({criteria, value, error, onChange}: CriterionPic
       />
       <BottomSheet
         isOpen={isSheetOpen}
-        title="Which need is it about?"
+        title="Which need?"
         onClose={() => setIsSheetOpen(false)}
         isTall>
         {CRITERION_GROUPS.map(group => (

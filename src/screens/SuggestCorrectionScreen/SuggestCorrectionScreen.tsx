@@ -3,22 +3,22 @@ import {ListSkeleton} from '@/components/ListSkeleton';
 import {Screen} from '@/components/Screen';
 import {ScrollContent} from '@/components/ScrollContent';
 import {useCriteria} from '@/hooks/useCriteria';
+import {useLayout} from '@/hooks/useLayout';
 import {usePlaceDetail} from '@/hooks/usePlaceDetail';
 import type {RootScreenProps} from '@/navigation/routes';
 
 import {ValueForm} from './ValueForm';
 
-const TITLE = 'Suggest a correction';
-
 export function SuggestCorrectionScreen({route}: RootScreenProps<'SuggestCorrection'>) {
   const {placeId, criterionId} = route.params;
   const placeQuery = usePlaceDetail(placeId);
   const criteriaQuery = useCriteria();
+  const title = useLayout().isCramped ? 'Correction' : 'Suggest a correction';
 
   if (placeQuery.data && criteriaQuery.data) {
     return (
       <ValueForm
-        title={TITLE}
+        title={title}
         place={placeQuery.data}
         criteria={criteriaQuery.data}
         initialCriterionId={criterionId ?? null}
@@ -28,7 +28,7 @@ export function SuggestCorrectionScreen({route}: RootScreenProps<'SuggestCorrect
 
   const error = placeQuery.error ?? criteriaQuery.error;
   return (
-    <Screen title={TITLE}>
+    <Screen title={title}>
       <ScrollContent>
         {error ? (
           <ErrorState

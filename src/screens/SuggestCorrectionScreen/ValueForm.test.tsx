@@ -50,6 +50,14 @@ test('an empty form names what is missing', async () => {
   expect(screen.getByText('Choose an answer.')).toBeOnTheScreen();
 });
 
+test('a missing answer is repeated in a toast, since its field can be off screen', async () => {
+  renderForm();
+
+  await userEvent.press(screen.getByRole('button', {name: 'Send for review'}));
+
+  expect(await screen.findByText('Not sent. Choose an answer.')).toBeOnTheScreen();
+});
+
 test('Unknown needs a note', async () => {
   const {api} = renderForm();
 

@@ -66,7 +66,9 @@ export function ValueForm({title, place, criteria, initialCriterionId}: ValueFor
         {fact && <FactSummary label="Shown now" value={fact.value} note={fact.note} />}
       </FormSection>
       <SectionBand />
-      <FormSection title="What did you find?" hint={criterion?.description}>
+      <FormSection
+        title="What did you find?"
+        hint={criterion && `Yes means: ${criterion.description}`}>
         <Field
           label="Your answer"
           hint="If it is only partly true, choose Unknown and explain."
@@ -85,7 +87,7 @@ export function ValueForm({title, place, criteria, initialCriterionId}: ValueFor
         <NoteField
           label="Note"
           hint="If approved, it appears on the place’s page, without your name."
-          placeholder="For example: one step at the door, and staff bring a ramp"
+          placeholder="For example: one step at the door"
           isRequired={answer.field.value === 'unknown'}
         />
       </FormSection>

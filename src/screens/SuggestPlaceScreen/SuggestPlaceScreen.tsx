@@ -61,7 +61,7 @@ export function SuggestPlaceScreen({route}: RootScreenProps<'SuggestPlace'>) {
         <NoteField
           label="Note"
           hint="Only moderators read this. Once the place is listed, you can tell us about each need."
-          placeholder="For example: on the first floor of the market hall"
+          placeholder="For example: inside the market hall"
         />
       </FormSection>
     </SuggestionForm>
