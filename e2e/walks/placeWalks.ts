@@ -3,6 +3,7 @@ import {expect} from '@playwright/test';
 import {createMember} from '../support/accounts';
 import {createPlace} from '../support/places';
 import {createSampleApi} from '../support/sampleAccounts';
+import {createHiddenReview, createPendingReview} from './privateReviews';
 import {type Walk, pressControl} from './walk';
 
 async function createClosedPlace(): Promise<string> {
@@ -53,6 +54,25 @@ export const PLACE_WALKS: Walk[] = [
       {screen: 'review-editor', route: 'ReviewEditor', control: 'Write review'},
       {screen: 'review-editor-errors', control: 'Save review', isInPlace: true, shouldGoBack: true},
     ],
+  },
+  {
+    name: 'hidden review',
+    roles: ['member'],
+    getLaunchOptions: async () => {
+      const {author, placeId} = await createHiddenReview();
+      return {token: author.token, path: `places/${placeId}`};
+    },
+    steps: [
+      {screen: 'place-hidden-review'},
+      {screen: 'delete-hidden-review-sheet', control: /^Delete your review/, shouldGoBack: true},
+      {screen: 'edit-hidden-review', control: /^Edit your review/},
+    ],
+  },
+  {
+    name: 'pending review',
+    roles: ['member'],
+    getLaunchOptions: async () => ({token: (await createPendingReview()).author.token}),
+    steps: [{control: 'Profile'}, {screen: 'my-reviews-pending', control: /^My reviews/}],
   },
   {
     name: 'correction',

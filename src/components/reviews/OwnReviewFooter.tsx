@@ -12,11 +12,11 @@ import {useToast} from '@/hooks/useToast';
 import {ConfirmationSheet} from '@/modals/ConfirmationSheet';
 
 import {Button} from '../Button';
-import {Notice} from '../Notice';
+import {isPrivateReview} from './ReviewStatusNotice';
 
-/** The author's view of a review: why it is hidden, Edit and Delete. */
+/** The author's actions on a review: Edit and Delete. */
 export function OwnReviewFooter({review}: {review: ReviewDetail & Partial<MyReview>}) {
-  const {id, targetType, targetId, targetName, rejectReason} = review;
+  const {id, targetType, targetId, targetName} = review;
   const client = useApiClient();
   const queryClient = useQueryClient();
   const navigation = useNavigation();
@@ -36,14 +36,7 @@ export function OwnReviewFooter({review}: {review: ReviewDetail & Partial<MyRevi
   });
 
   return (
-    <View className="gap-3">
-      {rejectReason && (
-        <Notice
-          tone="warning"
-          icon="eye-off-outline"
-          message={`A moderator hid this review, so only you can see it. Reason: ${rejectReason}`}
-        />
-      )}
+    <>
       <View className="flex-row flex-wrap gap-2">
         <Button
           label="Edit"
@@ -67,13 +60,17 @@ export function OwnReviewFooter({review}: {review: ReviewDetail & Partial<MyRevi
       <ConfirmationSheet
         isOpen={isConfirming}
         title="Delete your review?"
-        message="Its text and ratings will be removed for everyone. This cannot be undone."
+        message={
+          isPrivateReview(review)
+            ? `This cannot be undone. If you review this ${targetType} again, a moderator will check it before it appears.`
+            : 'Its text and ratings will be removed for everyone. This cannot be undone.'
+        }
         confirmLabel="Delete review"
         isDestructive
         isLoading={deletion.isPending}
         onConfirm={() => deletion.mutate()}
         onCancel={() => setIsConfirming(false)}
       />
-    </View>
+    </>
   );
 }

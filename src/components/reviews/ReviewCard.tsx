@@ -10,6 +10,7 @@ import {Avatar} from '../account/Avatar';
 import {OwnReviewFooter} from './OwnReviewFooter';
 import {ReportReviewButton} from './ReportReviewButton';
 import {ReviewBody} from './ReviewBody';
+import {ReviewStatusNotice} from './ReviewStatusNotice';
 import {formatReviewDate} from './formatReviewDate';
 
 function ReviewCardView({review}: {review: ReviewDetail | MyReview}) {
@@ -31,6 +32,7 @@ function ReviewCardView({review}: {review: ReviewDetail | MyReview}) {
           <ReportReviewButton key={review.id} reviewId={review.id} authorName={authorName} />
         )}
       </View>
+      <ReviewStatusNotice review={review} />
       <ReviewBody review={review} />
       {isOwn && <OwnReviewFooter key={review.id} review={review} />}
     </View>

@@ -60,6 +60,21 @@ test('the author of a hidden review sees the reason', async () => {
   expect(await screen.findByText(/only you can see it. Reason: Off topic/)).toBeOnTheScreen();
 });
 
+test('the author of a pending review sees that it awaits a moderator', async () => {
+  renderSection([createReview({status: 'pending', rejectReason: 'It replaces a hidden review.'})]);
+
+  expect(await screen.findByText(/^Waiting for a moderator/)).toBeOnTheScreen();
+  expect(screen.queryByText(/A moderator hid this review/)).toBeNull();
+});
+
+test('deleting a hidden review warns that its replacement will be checked', async () => {
+  renderSection([createReview({status: 'hidden', rejectReason: 'Off topic'})]);
+
+  await pressButton('Delete your review of The Linden Café');
+
+  expect(screen.getByText(/a moderator will check it before it appears/)).toBeOnTheScreen();
+});
+
 test('a review whose author deleted their account has no name', async () => {
   renderSection([{...OTHER_REVIEW, userId: null, authorName: null}]);
 

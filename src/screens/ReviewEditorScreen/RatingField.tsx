@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import {type Control, useController} from 'react-hook-form';
 import {View} from 'react-native';
 
@@ -7,6 +8,7 @@ import {Pressable} from '@/components/Pressable';
 import {Text} from '@/components/Text';
 import {Field} from '@/components/form/Field';
 import {RATINGS} from '@/components/reviews/Stars';
+import {useLayout} from '@/hooks/useLayout';
 
 const RATING_WORDS = ['Very poor', 'Poor', 'Fair', 'Good', 'Excellent'];
 
@@ -19,6 +21,7 @@ interface RatingFieldProps {
 }
 
 export function RatingField({control, name, label, hint, requiredMessage}: RatingFieldProps) {
+  const {isNarrow} = useLayout();
   const {field, fieldState} = useController({
     control,
     name,
@@ -27,7 +30,7 @@ export function RatingField({control, name, label, hint, requiredMessage}: Ratin
 
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
-      <View className="flex-row flex-wrap items-center gap-x-2">
+      <View className={clsx(!isNarrow && 'flex-row items-center gap-x-2')}>
         <View role="radiogroup" aria-label={label} className="-ml-1.5 flex-row">
           {RATINGS.map(rating => (
             <Pressable

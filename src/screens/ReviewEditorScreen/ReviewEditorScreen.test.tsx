@@ -74,6 +74,32 @@ test('acceptance check 6: the editor opens with the existing review and updates 
   expect(reviews.map(review => review.text)).toEqual([DRAFT_TEXT]);
 });
 
+test('the editor says that an edit does not restore a hidden review', async () => {
+  await renderEditor([createReview({status: 'hidden', rejectReason: 'Off topic'})]);
+  expect(screen.getByText(/^This review stays hidden even if you edit it/)).toBeOnTheScreen();
+  fillDraft();
+
+  await pressButton('Save review');
+
+  expect(await screen.findByText('Review updated. It is still hidden.')).toBeOnTheScreen();
+});
+
+test('a review that is saved as pending is not reported as posted', async () => {
+  const {api} = await renderEditor();
+  api.addHandlers(
+    defineHandler<CreateReviewData, MyReview>('POST', '/reviews', () =>
+      createReview({status: 'pending'}),
+    ),
+  );
+  fillDraft();
+
+  await pressButton('Save review');
+
+  expect(
+    await screen.findByText('Sent to a moderator. It will appear once approved.'),
+  ).toBeOnTheScreen();
+});
+
 test('a review written elsewhere is replaced only after a warning', async () => {
   const reviews: MyReview[] = [];
   await renderEditor(reviews);

@@ -4,7 +4,6 @@ import {useState} from 'react';
 import {useApiClient} from '@/api/apiClient';
 import {createOwnReviewQuery} from '@/api/reviewQueries';
 import {ErrorState} from '@/components/ErrorState';
-import {ListSkeleton} from '@/components/ListSkeleton';
 import {Screen} from '@/components/Screen';
 import {ScrollContent} from '@/components/ScrollContent';
 import {SignInPrompt} from '@/components/SignInPrompt';
@@ -12,6 +11,7 @@ import type {RootScreenProps} from '@/navigation/routes';
 import {useSession} from '@/session/useSession';
 
 import {ReviewForm} from './ReviewForm';
+import {ReviewFormSkeleton} from './ReviewFormSkeleton';
 
 export function ReviewEditorScreen({route: {params: target}}: RootScreenProps<'ReviewEditor'>) {
   const {userId, isMember} = useSession();
@@ -29,8 +29,10 @@ export function ReviewEditorScreen({route: {params: target}}: RootScreenProps<'R
     <Screen title="Your review" isModal>
       <ScrollContent>
         {!isMember && <SignInPrompt title="Sign in to write a review" />}
-        {isMember && query.isError && <ErrorState error={query.error} onRetry={query.refetch} />}
-        {isMember && !query.isError && <ListSkeleton rowCount={3} />}
+        {isMember && query.isError && (
+          <ErrorState title="The form didn’t load" error={query.error} onRetry={query.refetch} />
+        )}
+        {isMember && !query.isError && <ReviewFormSkeleton />}
       </ScrollContent>
     </Screen>
   );

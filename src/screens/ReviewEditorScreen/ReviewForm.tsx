@@ -80,6 +80,13 @@ export function ReviewForm({target, existingReview}: ReviewFormProps) {
       <ScrollContent>
         <View className="gap-5 px-5 pb-6 pt-1">
           {targetName && <Text variant="title">{targetName}</Text>}
+          {existingReview?.status === 'hidden' && (
+            <Notice
+              tone="warning"
+              icon="eye-off-outline"
+              message="This review stays hidden even if you edit it. If you delete it and write a new one, a moderator will check that."
+            />
+          )}
           <RatingField
             control={control}
             name="rating"

@@ -2,13 +2,17 @@ import {useMutation, useQueryClient} from '@tanstack/react-query';
 
 import {useApiClient} from '@/api/apiClient';
 import {getErrorStatus} from '@/api/errors';
-import {type ReviewContent, createReview, updateReview} from '@/api/generated';
+import {type ReviewContent, type ReviewStatus, createReview, updateReview} from '@/api/generated';
 import {invalidateReviews} from '@/api/reviewQueries';
 import type {Target} from '@/api/targets';
 import {useToast} from '@/hooks/useToast';
 
 /** The review was written or deleted elsewhere after the editor opened. */
 const OUTDATED_STATUSES = [404, 409];
+const PRIVATE_REVIEW_MESSAGES: Partial<Record<ReviewStatus, string>> = {
+  pending: 'Sent to a moderator. It will appear once approved.',
+  hidden: 'Review updated. It is still hidden.',
+};
 
 export function useSaveReview({targetType, targetId}: Target, existingId: string | undefined) {
   const client = useApiClient();
@@ -16,13 +20,15 @@ export function useSaveReview({targetType, targetId}: Target, existingId: string
   const showToast = useToast();
 
   return useMutation({
-    mutationFn: async (content: ReviewContent) => {
-      await (existingId
+    mutationFn: (content: ReviewContent) =>
+      existingId
         ? updateReview({client, path: {review_id: existingId}, body: content})
-        : createReview({client, body: {...content, targetType, targetId}}));
-    },
-    onSuccess: () => {
-      showToast(existingId ? 'Review updated' : 'Review posted. Thank you.');
+        : createReview({client, body: {...content, targetType, targetId}}),
+    onSuccess: ({data: {status}}) => {
+      showToast(
+        PRIVATE_REVIEW_MESSAGES[status] ??
+          (existingId ? 'Review updated' : 'Review posted. Thank you.'),
+      );
       invalidateReviews(queryClient, {targetType, targetId});
     },
     onError: error => {

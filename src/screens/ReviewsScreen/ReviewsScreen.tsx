@@ -18,7 +18,7 @@ export function ReviewsScreen({route: {params: target}}: RootScreenProps<'Review
   const summary = query.data?.pages[0]?.summary;
 
   return (
-    <Screen title="Reviews" footer={<WriteReviewButton {...target} />}>
+    <Screen title="Reviews" footer={<WriteReviewButton {...target} variant="primary" />}>
       <PagedList
         query={query}
         renderItem={({item}) => (
