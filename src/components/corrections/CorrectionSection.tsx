@@ -5,6 +5,7 @@ import {useRequireMember} from '@/session/useRequireMember';
 
 import {MenuRow} from '../MenuRow';
 import {Text} from '../Text';
+import {useOpenCorrection} from './useOpenCorrection';
 
 interface CorrectionSectionProps {
   placeId: string;
@@ -15,6 +16,7 @@ interface CorrectionSectionProps {
 export function CorrectionSection({placeId, placeName}: CorrectionSectionProps) {
   const navigation = useNavigation();
   const requireMember = useRequireMember();
+  const openCorrection = useOpenCorrection(placeId);
 
   return (
     <View className="pb-3 pt-6">
@@ -25,7 +27,7 @@ export function CorrectionSection({placeId, placeName}: CorrectionSectionProps) 
         label="Suggest a correction"
         description="Tell us what you found about any need"
         icon="pencil-outline"
-        onPress={() => requireMember(() => navigation.navigate('SuggestCorrection', {placeId}))}
+        onPress={openCorrection}
       />
       <MenuRow
         label="Report this place closed"

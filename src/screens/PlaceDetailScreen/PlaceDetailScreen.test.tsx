@@ -12,6 +12,7 @@ import {
 import {createFakeDevice} from '../../../dev/fakes/createFakeDevice';
 import {pressButton} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/render';
+import {createSignedInOptions} from '../../../dev/testing/signedIn';
 
 const route = {name: 'PlaceDetail', params: {placeId: '1', distanceMeters: 350}};
 
@@ -125,6 +126,15 @@ describe('facts', () => {
     await openPlace();
 
     expect(screen.getByText(/Unknown does not mean no/)).toBeVisible();
+  });
+
+  test('a place without facts offers the correction form', async () => {
+    const handlers = [createPlaceDetailHandler(createPlaceDetail())];
+    renderApp({route, ...createSignedInOptions({handlers})});
+
+    await pressButton('Add what you know');
+
+    expect(await screen.findByRole('button', {name: 'Need: Choose a need'})).toBeVisible();
   });
 });
 

@@ -44,7 +44,7 @@ export function PhotoSheet({isOpen, photos, index, onIndexChange, onClose}: Phot
         source={{uri: photo?.url}}
         resizeMode="contain"
         accessibilityIgnoresInvertColors
-        className="aspect-[3/2] w-full rounded-xl bg-muted"
+        className="aspect-[4/3] w-full rounded-xl bg-muted"
       />
       <Text className="mt-3">{photo?.description}</Text>
     </BottomSheet>

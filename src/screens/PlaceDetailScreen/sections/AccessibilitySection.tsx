@@ -5,6 +5,7 @@ import type {PlaceDetail} from '@/api/generated';
 import {Divider} from '@/components/Divider';
 import {Notice} from '@/components/Notice';
 import {Text} from '@/components/Text';
+import {useOpenCorrection} from '@/components/corrections/useOpenCorrection';
 import {useCriteria} from '@/hooks/useCriteria';
 import {CRITERION_GROUPS} from '@/utils/criteria';
 
@@ -19,6 +20,7 @@ interface AccessibilitySectionProps {
 
 export function AccessibilitySection({place, experiencedCounts}: AccessibilitySectionProps) {
   const {data: catalogue = []} = useCriteria();
+  const openCorrection = useOpenCorrection(place.id);
   const groupIds = new Map(catalogue.map(criterion => [criterion.id, criterion.group]));
   // Facts stay visible, ungrouped, while the catalogue is missing or older than the place.
   const groups = [...CRITERION_GROUPS, {id: undefined, label: 'Other needs'}]
@@ -42,6 +44,11 @@ export function AccessibilitySection({place, experiencedCounts}: AccessibilitySe
           tone="neutral"
           icon="help-circle-outline"
           message="Nobody has recorded access here yet. Unknown does not mean no, so ask the place before you go."
+          action={
+            place.status === 'listed'
+              ? {label: 'Add what you know', onPress: openCorrection}
+              : undefined
+          }
         />
       )}
       <View>
