@@ -52,7 +52,7 @@ export const MODERATION_WALKS: Walk[] = [
       {screen: 'certified-sheet', control: /^Approve: The Linden Café/, shouldGoBack: true},
       {
         screen: 'position-sheet',
-        perform: page => pressInQueue(page, 'Approve: Lantern Books, Missing place'),
+        perform: page => pressInQueue(page, /^Approve: Lantern Books/),
       },
     ],
   },

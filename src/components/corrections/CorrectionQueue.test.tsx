@@ -75,7 +75,7 @@ test('a new place is approved at the position that the moderator types', async (
 test('the map app looks up a typed address', async () => {
   const {device} = await startApproval(TYPED_ADDRESS);
 
-  await userEvent.press(screen.getByRole('button', {name: 'Open in map app'}));
+  await userEvent.press(screen.getByRole('button', {name: 'Open map app'}));
 
   expect(device.calls.destinations).toMatchObject([{address: '14 Linden Road, Bristol'}]);
 });

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import {View} from 'react-native';
 
 import type {PendingCorrection} from '@/api/generated';
@@ -7,6 +6,7 @@ import {CATEGORIES} from '@/utils/categories';
 import {Badge} from '../Badge';
 import {IconText} from '../IconText';
 import {Text} from '../Text';
+import {formatSubmissionTime} from '../moderation/formatSubmissionTime';
 import {CorrectionDecision} from './CorrectionDecision';
 import {FactSummary} from './FactSummary';
 import {OpenPlaceButton} from './OpenPlaceButton';
@@ -27,7 +27,7 @@ export function PendingCorrectionCard({correction}: {correction: PendingCorrecti
         <Text variant="small">{location.filter(Boolean).join(' · ')}</Text>
         <Text variant="small">
           Suggested by {correction.authorName ?? 'a member'} ·{' '}
-          {dayjs(correction.createdAt).format('D MMM, HH:mm')}
+          {formatSubmissionTime(correction.createdAt)}
         </Text>
       </View>
       {value ? (
@@ -46,6 +46,9 @@ export function PendingCorrectionCard({correction}: {correction: PendingCorrecti
             ? 'Typed address. You set the position when you approve.'
             : 'Position from the member’s phone'}
         </IconText>
+      )}
+      {correction.kind === 'closure' && (
+        <Text variant="small">Approve marks the place as closed and removes it from search.</Text>
       )}
       <CorrectionDecision key={correction.id} correction={correction} />
     </View>

@@ -6,7 +6,6 @@ import {useDevice} from '@/device';
 import {BottomSheet} from '@/modals/BottomSheet';
 
 import {Button} from '../Button';
-import {ButtonRow} from '../ButtonRow';
 import {Notice} from '../Notice';
 import {Text} from '../Text';
 import {TextField} from '../form/TextField';
@@ -62,10 +61,10 @@ export function PositionSheet({
       title={isPositionApproximate ? 'Set the position' : 'Check the position'}
       onClose={onCancel}
       footer={
-        <ButtonRow>
-          <Button label="Cancel" variant="secondary" onPress={onCancel} />
+        <>
+          {errorMessage && <Notice tone="negative" message={errorMessage} />}
           <Button label="Approve" isLoading={isLoading} onPress={confirmPosition} />
-        </ButtonRow>
+        </>
       }>
       <View className="gap-4">
         <Text selectable color="secondary">
@@ -80,13 +79,12 @@ export function PositionSheet({
           autoCorrect={false}
         />
         <Button
-          label="Open in map app"
+          label="Open map app"
           icon="map-outline"
           variant="outlined"
           size="compact"
           onPress={openMapApp}
         />
-        {errorMessage && <Notice tone="negative" message={errorMessage} />}
       </View>
     </BottomSheet>
   );

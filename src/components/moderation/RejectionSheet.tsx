@@ -39,13 +39,16 @@ export function RejectionSheet({
       title="Reject"
       onClose={onClose}
       footer={
-        <Button
-          label="Reject"
-          accessibleLabel="Reject with this reason"
-          variant="danger"
-          isLoading={isLoading}
-          onPress={handleSubmit(({reason}) => onReject(reason.trim()))}
-        />
+        <>
+          {errorMessage && <Notice tone="negative" message={errorMessage} />}
+          <Button
+            label="Reject"
+            accessibleLabel="Reject with this reason"
+            variant="danger"
+            isLoading={isLoading}
+            onPress={handleSubmit(({reason}) => onReject(reason.trim()))}
+          />
+        </>
       }>
       <View className="gap-4">
         <Text color="secondary">{subject}</Text>
@@ -68,7 +71,6 @@ export function RejectionSheet({
             />
           ))}
         </View>
-        {errorMessage && <Notice tone="negative" message={errorMessage} />}
       </View>
     </BottomSheet>
   );

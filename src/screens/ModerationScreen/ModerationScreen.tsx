@@ -6,7 +6,6 @@ import type {ModerationCounts} from '@/api/generated';
 import {createModerationCountsQuery} from '@/api/moderationQueries';
 import {EmptyState} from '@/components/EmptyState';
 import {ListSkeleton} from '@/components/ListSkeleton';
-import {OfflineBanner} from '@/components/OfflineBanner';
 import {Screen} from '@/components/Screen';
 import {ScrollContent} from '@/components/ScrollContent';
 import {SignInPrompt} from '@/components/SignInPrompt';
@@ -53,7 +52,6 @@ export function ModerationScreen() {
   return (
     <Screen title="Moderation">
       <QueueSwitcher options={options} value={queueName} onChange={setQueueName} />
-      <OfflineBanner className="mx-5 mt-3" />
       <Queue />
     </Screen>
   );

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import {View} from 'react-native';
 
 import {useApiClient} from '@/api/apiClient';
@@ -8,6 +7,7 @@ import {Text} from '@/components/Text';
 import {EventBadges} from '@/components/events/EventBadges';
 import {EventFacts} from '@/components/events/EventFacts';
 import {DecisionButtons} from '@/components/moderation/DecisionButtons';
+import {formatSubmissionTime} from '@/components/moderation/formatSubmissionTime';
 
 const COMMON_REASONS = ['Duplicate', 'Access details are unclear', 'Not a public event'];
 
@@ -22,8 +22,7 @@ export function PendingEventCard({event}: {event: PendingEvent}) {
         <EventBadges event={event} hasCategory />
         <Text variant="heading">{event.title}</Text>
         <Text variant="small">
-          Proposed by {event.proposerName ?? 'a member'} ·{' '}
-          {dayjs(event.createdAt).format('D MMM, HH:mm')}
+          Proposed by {event.proposerName ?? 'a member'} · {formatSubmissionTime(event.createdAt)}
         </Text>
       </View>
       {event.photoUrl && (

@@ -32,10 +32,12 @@ export function MyCorrectionsScreen() {
 
   return (
     <Screen title={TITLE}>
-      {query.data && <OfflineBanner fetchedAt={query.dataUpdatedAt} className="mx-5 mt-3" />}
       <PagedList
         query={query}
         renderItem={({item}) => <MyCorrectionRow correction={item} />}
+        ListHeaderComponent={
+          query.data && <OfflineBanner fetchedAt={query.dataUpdatedAt} className="mx-5" />
+        }
         errorTitle="Your suggestions didn’t load"
         emptyState={
           <EmptyState

@@ -54,7 +54,7 @@ export function LocationSection() {
           tone="positive"
           isAnnounced
           message="We will use where you are now as the place’s position."
-          action={{label: 'Don’t use my position', onPress: () => position.onChange(null)}}
+          action={{label: 'Don’t use it', onPress: () => position.onChange(null)}}
         />
       ) : (
         <Button
@@ -71,7 +71,7 @@ export function LocationSection() {
         name="address"
         rules={buildLengthRule(hasPosition ? 0 : 1, MAX_ADDRESS_LENGTH, 'Type the address.')}
         label={hasPosition ? 'Address (optional)' : 'Address'}
-        placeholder="Number and street"
+        hint="Number and street"
         autoCapitalize="words"
       />
       {!hasPosition && (
