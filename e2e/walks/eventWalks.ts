@@ -32,11 +32,11 @@ async function selectDateRange(page: Page): Promise<void> {
 }
 
 /** The virtualised list renders a row only once it is near the viewport. */
-async function scrollToEvent(page: Page, name: RegExp): Promise<void> {
+async function scrollToFestival(page: Page): Promise<void> {
   const rows = page.getByRole('button', {name: /\. Access: /});
   await expect(async () => {
     await rows.last().scrollIntoViewIfNeeded();
-    await expect(page.getByRole('button', {name})).toBeVisible({timeout: 500});
+    await expect(page.getByRole('button', {name: FESTIVAL_NAME})).toBeVisible({timeout: 500});
   }).toPass();
 }
 
@@ -48,8 +48,8 @@ export const EVENT_WALKS: Walk[] = [
       {screen: 'events', route: 'Events', control: 'Events'},
       {screen: 'dates-sheet', control: /^Choose dates/, shouldGoBack: true},
       {screen: 'event-saved', control: /^Relaxed morning at the museum/, shouldGoBack: true},
-      // An event that is not saved, so that it has loading and failed states.
-      {screen: 'event', route: 'EventDetail', control: /^Wheel and walk/},
+      // The sample member has not saved this event, so it has loading and failed states.
+      {screen: 'event', route: 'EventDetail', perform: scrollToFestival, control: FESTIVAL_NAME},
     ],
   },
   {
@@ -60,18 +60,6 @@ export const EVENT_WALKS: Walk[] = [
       {control: /^Choose dates/},
       {screen: 'dates-sheet-complete', perform: selectDateRange, isInPlace: true},
       {screen: 'events-in-range', control: 'Show events', isInPlace: true},
-    ],
-  },
-  {
-    name: 'festival',
-    roles: ['visitor'],
-    steps: [
-      {control: 'Events'},
-      {
-        screen: 'event-festival',
-        perform: page => scrollToEvent(page, FESTIVAL_NAME),
-        control: FESTIVAL_NAME,
-      },
     ],
   },
   {

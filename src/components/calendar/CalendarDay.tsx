@@ -29,10 +29,10 @@ export function CalendarDay({date, isEndpoint, isInRange, ...props}: CalendarDay
         .filter(Boolean)
         .join(', ')}
       className={clsx(
-        'flex-1 items-center justify-center rounded-lg border',
+        'flex-1 items-center justify-center border',
         isToday ? 'border-link' : 'border-transparent',
         isEndpoint && 'bg-primary',
-        isInRange && !isEndpoint && 'bg-info-tint',
+        isInRange ? 'bg-info-tint' : 'rounded-lg',
       )}
       {...props}>
       <Text

@@ -67,11 +67,11 @@ export function EditNeedsScreen() {
       }>
       <ScrollContent className="gap-5 px-5 pt-1">
         <Notice
-          icon="lock-outline"
+          icon={profile ? 'lock-outline' : 'timer-sand'}
           message={
             profile
               ? 'Only you can see your needs. We use them to rank places for you.'
-              : 'These last until you close Waywell. Sign in to keep them.'
+              : 'Your needs last until you close Waywell. Sign in to keep them.'
           }
         />
         <Controller

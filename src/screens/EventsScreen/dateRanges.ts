@@ -38,10 +38,11 @@ export function formatRange(choice: RangeChoice): string {
     return RANGE_PRESETS.find(({value}) => value === choice)!.label;
   }
   const {from, to} = choice;
-  const firstDate = parseWallTime(from);
   if (from === to) {
     return formatShortDate(from);
   }
+  const firstDate = parseWallTime(from);
   const isSameYear = firstDate.isSame(parseWallTime(to), 'year');
-  return `${isSameYear ? firstDate.format('D MMM') : formatShortDate(from)} to ${formatShortDate(to)}`;
+  const fromText = isSameYear ? firstDate.format('D\u00a0MMM') : formatShortDate(from);
+  return `${fromText} to ${formatShortDate(to)}`;
 }

@@ -7,7 +7,7 @@ import {Icon} from '@/components/Icon';
 import {Pressable} from '@/components/Pressable';
 import {Text} from '@/components/Text';
 import {Avatar} from '@/components/account/Avatar';
-import {insertEmailBreak} from '@/components/account/insertEmailBreak';
+import {insertEmailBreaks} from '@/components/account/insertEmailBreaks';
 import {useLayout} from '@/hooks/useLayout';
 
 export function MemberCard({profile: {displayName, email, role}}: {profile: Profile}) {
@@ -30,7 +30,7 @@ export function MemberCard({profile: {displayName, email, role}}: {profile: Prof
           </Text>
           <Icon name="pencil-outline" size={20} color="link" />
         </View>
-        <Text variant="small">{insertEmailBreak(email)}</Text>
+        <Text variant="small">{insertEmailBreaks(email)}</Text>
         {isModerator && <Badge label="Moderator" tone="info" icon="shield-check" />}
       </View>
     </Pressable>

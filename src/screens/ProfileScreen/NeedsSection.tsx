@@ -10,6 +10,7 @@ import {Text} from '@/components/Text';
 import {NeedTags} from '@/components/needs/NeedTags';
 import {getProfileFilters} from '@/session/profileFilters';
 import {useProfile} from '@/session/useSession';
+import {formatDistance} from '@/utils/format';
 
 export function NeedsSection() {
   const navigation = useNavigation();
@@ -34,7 +35,7 @@ export function NeedsSection() {
       </View>
       <View className="gap-1.5">
         <IconText icon="map-marker-radius-outline">
-          {`Searches within ${radiusKm} km${certifiedOnly ? ' · certified only' : ''}`}
+          {`Searches within ${formatDistance(radiusKm * 1000)}${certifiedOnly ? ' · certified only' : ''}`}
         </IconText>
         {hasNeeds && (
           <IconText icon={profile ? 'lock-outline' : 'timer-sand'}>

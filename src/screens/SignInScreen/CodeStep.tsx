@@ -9,7 +9,7 @@ import {type Profile, verifyCode} from '@/api/generated';
 import {Button} from '@/components/Button';
 import {Text} from '@/components/Text';
 import {AccountStep} from '@/components/account/AccountStep';
-import {insertEmailBreak} from '@/components/account/insertEmailBreak';
+import {insertEmailBreaks} from '@/components/account/insertEmailBreaks';
 import {SubmitError} from '@/components/form/SubmitError';
 import {TextField} from '@/components/form/TextField';
 import {useIsOnline} from '@/hooks/useIsOnline';
@@ -78,8 +78,8 @@ export function CodeStep({email, onChangeEmail, onSignedIn}: CodeStepProps) {
       title="Enter your code"
       message={
         <>
-          We sent 6 digits to{'\n'}
-          <Text variant="action">{insertEmailBreak(email)}</Text>
+          We sent a 6-digit code to{'\n'}
+          <Text variant="action">{insertEmailBreaks(email)}</Text>
         </>
       }
       secondaryContent={
@@ -115,7 +115,7 @@ export function CodeStep({email, onChangeEmail, onSignedIn}: CodeStepProps) {
         name="code"
         rules={CODE_RULE}
         label="Code"
-        hint="It works for 10 minutes. Check your spam folder too."
+        hint="It works for 10 minutes."
         inputMode="numeric"
         autoComplete="one-time-code"
         textContentType="oneTimeCode"
