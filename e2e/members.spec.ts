@@ -1,7 +1,8 @@
 import type {Page} from '@playwright/test';
 
-import {type Account, createMember, createUniqueEmail} from './support/accounts';
-import {getButton} from './support/controls';
+import {type Account, createMember, createModerator, createUniqueEmail} from './support/accounts';
+import {activate, openBackOffice, signInToBackOffice, typeInto} from './support/backOffice';
+import {getButton, openTab} from './support/controls';
 import {type TestPlace, createPlace} from './support/places';
 import {openApp, updateDevice} from './support/preview';
 import {completeSignIn, signIn} from './support/signIn';
@@ -79,6 +80,38 @@ test('acceptance check 5: a saved place opens offline after a restart, without W
   await getCard(page, place).click();
   await expect(page.getByRole('heading', {name: place.name})).toBeVisible();
   await expect(getButton(page, 'Write review')).toBeDisabled();
+});
+
+test('a saved event that is taken down stays in Saved until it is removed', async ({page}) => {
+  const [member, moderator, place] = await Promise.all([
+    createMember(),
+    createModerator(),
+    createPlace(),
+  ]);
+  const time = `${new Date().getFullYear() + 1}-07-10T20:00`;
+  const data = {
+    title: 'Forest concert',
+    description: 'Music.',
+    category: 'outing',
+    accessibilityNotes: 'Level paths',
+    startAt: time,
+    endAt: time,
+    placeId: place.id,
+  };
+  const {id, version} = await (await member.api.post('/events', {data})).json();
+  await moderator.api.post(`/moderation/events/${id}/approve`, {data: {version}});
+  await member.api.post('/saved-items', {data: {targetType: 'event', targetId: id}});
+  await signInToBackOffice(page);
+  await openBackOffice(page, `/events/${id}`);
+  await typeInto(page, 'Reason', 'Cancelled');
+  await activate(page, 'button', 'Take down');
+
+  await openTab(page, member, 'Saved');
+  await page.getByRole('tab', {name: 'Events'}).first().click();
+  await expect(page.getByLabel(/^Forest concert\. No longer listed/)).toBeVisible();
+  await getButton(page, 'Remove Forest concert from Saved').click();
+
+  await expect(page.getByText('No saved events yet')).toBeVisible();
 });
 
 test('acceptance check 6: a second Write review opens the existing review', async ({page}) => {
