@@ -36,7 +36,7 @@ const TestStack = createNativeStackNavigator();
 
 function renderWithServices(element: ReactElement, options: RenderOptions): RenderedApp {
   const {device = createFakeDevice(), handlers = [], prepare} = options;
-  const api = createFakeApi([...searchHandlers, ...handlers], device.network.isOnline.getValue);
+  const api = createFakeApi([...searchHandlers, ...handlers]);
   const services = createAppServices(device);
   services.apiClient.setConfig({adapter: api.adapter});
   // Garbage collection timers would keep Jest running after the last test.

@@ -1,3 +1,4 @@
+import {AxiosError} from 'axios';
 import {createContext, useContext} from 'react';
 
 import type {DeviceServices} from '@/device';
@@ -9,13 +10,21 @@ export type ApiClient = Client;
 const REQUEST_TIMEOUT_MS = 10_000;
 
 /** Operations that declare bearer security are sent with the stored token, if there is one. */
-export function createApiClient({config, tokenStorage}: DeviceServices): ApiClient {
-  return createClient({
+export function createApiClient({config, network, tokenStorage}: DeviceServices): ApiClient {
+  const client = createClient({
     baseURL: config.apiUrl,
     timeout: REQUEST_TIMEOUT_MS,
     throwOnError: true,
     auth: async () => (await tokenStorage.getToken()) ?? undefined,
   });
+  // On a network with no route to the server, a request would otherwise wait for its timeout.
+  client.instance.interceptors.request.use(request => {
+    if (!network.isOnline.getValue()) {
+      throw new AxiosError('network.isOnline is false.', AxiosError.ERR_NETWORK, request);
+    }
+    return request;
+  });
+  return client;
 }
 
 export const ApiClientContext = createContext<ApiClient | null>(null);

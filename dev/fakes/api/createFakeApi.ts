@@ -73,7 +73,7 @@ function parseRequest(config: InternalAxiosRequestConfig): FakeRequest {
   };
 }
 
-export function createFakeApi(initialHandlers: FakeHandler[], isOnline: () => boolean): FakeApi {
+export function createFakeApi(initialHandlers: FakeHandler[]): FakeApi {
   const handlers = [...initialHandlers];
   const requests: FakeRequest[] = [];
 
@@ -89,9 +89,6 @@ export function createFakeApi(initialHandlers: FakeHandler[], isOnline: () => bo
   }
 
   const adapter: AxiosAdapter = async config => {
-    if (!isOnline()) {
-      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
-    }
     const request = parseRequest(config);
     requests.push(request);
     const response = {config, headers: {}, status: 200, statusText: ''};
