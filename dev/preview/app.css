@@ -32,6 +32,11 @@ body {
   zoom: var(--font-scale);
 }
 
+/* Unlike CSS, Yoga lets text shrink below the width of its longest word. */
+[dir='auto'] {
+  min-width: 0;
+}
+
 /* A phone draws no focus ring around a field, or a heading that takes screen-reader focus. */
 input:focus,
 textarea:focus,

@@ -75,7 +75,7 @@ export function BottomSheet({isOpen, title, onClose, footer, isTall, children}: 
               isTall && 'grow',
             )}>
             <View className="flex-row items-center gap-2 pb-1 pl-5 pr-2.5 pt-3">
-              <ScreenTitle className="min-w-0 flex-1">{title}</ScreenTitle>
+              <ScreenTitle className="flex-1">{title}</ScreenTitle>
               <IconButton icon="close" label="Close" onPress={onClose} />
             </View>
             <ScrollView keyboardShouldPersistTaps="handled">

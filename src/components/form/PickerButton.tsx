@@ -1,5 +1,7 @@
 import clsx from 'clsx';
 
+import {useLayout} from '@/hooks/useLayout';
+
 import {Icon, type IconName} from '../Icon';
 import {Pressable} from '../Pressable';
 import {Text} from '../Text';
@@ -24,6 +26,7 @@ export function PickerButton({
   onPress,
   className,
 }: PickerButtonProps) {
+  const {isCramped} = useLayout();
   return (
     <Pressable
       role="button"
@@ -35,7 +38,7 @@ export function PickerButton({
         error ? 'border-negative' : 'border-outline',
         className,
       )}>
-      <Icon name={icon} size={22} color="secondary" />
+      {!isCramped && <Icon name={icon} size={22} color="secondary" />}
       <Text color={value ? 'heading' : 'secondary'} className="flex-1">
         {value ?? placeholder}
       </Text>
