@@ -1,13 +1,15 @@
+import clsx from 'clsx';
 import {useSetAtom} from 'jotai';
-import {useState} from 'react';
-import {View} from 'react-native';
+import {type ComponentRef, useEffect, useRef, useState} from 'react';
+import {ScrollView, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 
 import {isOnboardedAtom} from '@/atoms/onboardingAtom';
 import {Button} from '@/components/Button';
 import {Screen} from '@/components/Screen';
-import {ScrollContent} from '@/components/ScrollContent';
 import {Wordmark} from '@/components/Wordmark';
+import {useBottomInset} from '@/hooks/useBottomInset';
+import {useLayout} from '@/hooks/useLayout';
 import {useOriginActions} from '@/hooks/useSearchOrigin';
 import type {RootScreenProps} from '@/navigation/routes';
 
@@ -21,9 +23,17 @@ const SWIPE_DISTANCE = 30;
 export function OnboardingScreen({navigation}: RootScreenProps<'Onboarding'>) {
   const setIsOnboarded = useSetAtom(isOnboardedAtom);
   const {chooseDevicePosition} = useOriginActions();
+  const {isCramped} = useLayout();
+  const bottomInset = useBottomInset();
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [pane, setPane] = useState<(typeof PANES)[number]>(WELCOME_PANE);
   const [isLocating, setIsLocating] = useState(false);
   const [areNeedsOpen, setAreNeedsOpen] = useState(false);
+
+  // With large text a pane scrolls, and the next one must start at its top.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({y: 0, animated: false});
+  }, [pane]);
 
   const swipeGesture = usePanGesture({
     runOnJS: true,
@@ -55,13 +65,21 @@ export function OnboardingScreen({navigation}: RootScreenProps<'Onboarding'>) {
           {pane !== NEEDS_PANE && <Button label="Skip" variant="text" onPress={finishOnboarding} />}
         </View>
       }>
-      <ScrollContent width="page" className="gap-6 px-5">
+      <ScrollView ref={scrollViewRef} contentContainerStyle={{flexGrow: 1}}>
         <GestureDetector gesture={swipeGesture} touchAction="pan-y">
           <View collapsable={false} style={{flexGrow: 1}}>
             <PaneContent pane={pane} />
           </View>
         </GestureDetector>
-        <View className="min-h-[116px] w-full max-w-[420px] justify-end gap-1 self-center">
+      </ScrollView>
+      <View
+        className={clsx(isCramped && 'border-t border-divider')}
+        style={{paddingBottom: bottomInset + 12}}>
+        <View
+          className={clsx(
+            'w-full max-w-[460px] justify-end gap-1 self-center px-5 pt-3',
+            !isCramped && 'min-h-32',
+          )}>
           {pane === WELCOME_PANE && <Button label="Next" onPress={() => setPane(LOCATION_PANE)} />}
           {pane === LOCATION_PANE && (
             <>
@@ -81,7 +99,7 @@ export function OnboardingScreen({navigation}: RootScreenProps<'Onboarding'>) {
             </>
           )}
         </View>
-      </ScrollContent>
+      </View>
       <NeedsSheet
         isOpen={areNeedsOpen}
         onClose={() => setAreNeedsOpen(false)}

@@ -4,6 +4,7 @@ import {View, useWindowDimensions} from 'react-native';
 import {ScreenTitle} from '@/components/ScreenTitle';
 import {Text} from '@/components/Text';
 import {useFontScale} from '@/device';
+import {useLayout} from '@/hooks/useLayout';
 
 import {PaneArtwork} from './PaneArtwork';
 import {PANES, type Pane} from './panes';
@@ -14,6 +15,7 @@ const RESERVED_HEIGHT = 430;
 
 export function PaneContent({pane}: {pane: Pane}) {
   const {width, height} = useWindowDimensions();
+  const {isCramped} = useLayout();
   const isLandscape = width > height;
   const freeHeight = isLandscape ? height : Math.max(height - RESERVED_HEIGHT, height * 0.25);
   const artworkSize = Math.min(
@@ -26,10 +28,10 @@ export function PaneContent({pane}: {pane: Pane}) {
   return (
     <View
       className={clsx(
-        'grow items-center justify-center',
+        'grow items-center justify-center px-5 py-3',
         isLandscape ? 'flex-row gap-12' : 'gap-8',
       )}>
-      <PaneArtwork pane={pane} size={artworkSize} />
+      {!isCramped && <PaneArtwork pane={pane} size={artworkSize} />}
       <View className="max-w-[380px] shrink items-center gap-3">
         {/* The key remounts the title, which moves screen-reader focus to each new pane. */}
         <ScreenTitle key={pane.title} variant="display" className="text-center">

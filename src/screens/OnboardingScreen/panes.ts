@@ -17,7 +17,7 @@ export const PANES = [
   },
   {
     title: 'Find places near you',
-    message: 'Use your location to see what is close by. Or type a city, at home or on holiday.',
+    message: 'Use your location to see what is close by. You can also search by city.',
     illustration: 'map',
     satellites: ['hotel', 'masks', 'tram', 'shoppingBags'],
   },
