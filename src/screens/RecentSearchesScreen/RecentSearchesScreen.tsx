@@ -1,14 +1,14 @@
 import {useState} from 'react';
 
 import {EmptyState} from '@/components/EmptyState';
-import {MenuRow} from '@/components/MenuRow';
 import {Screen} from '@/components/Screen';
 import {StoredList} from '@/components/StoredList';
 import {Text} from '@/components/Text';
 import {useDevice} from '@/device';
 import type {RootScreenProps} from '@/navigation/routes';
-import {formatFetchTime, formatSearchFilters, formatSearchTitle} from '@/offline/offlineText';
 import {listResultSets} from '@/offline/resultSets';
+
+import {RecentSearchRow} from './RecentSearchRow';
 
 /** Reaches every stored result set, also from another position or without one. */
 export function RecentSearchesScreen({navigation}: RootScreenProps<'RecentSearches'>) {
@@ -19,12 +19,10 @@ export function RecentSearchesScreen({navigation}: RootScreenProps<'RecentSearch
     <Screen title="Recent searches">
       <StoredList
         data={entries}
-        renderItem={({item: {search, fetchedAt}}) => (
-          <MenuRow
-            icon="history"
-            label={formatSearchTitle(search)}
-            description={`${formatSearchFilters(search)} · ${formatFetchTime(fetchedAt)}`}
-            onPress={() => navigation.navigate('StoredResults', {search})}
+        renderItem={({item}) => (
+          <RecentSearchRow
+            entry={item}
+            onPress={() => navigation.navigate('StoredResults', {search: item.search})}
           />
         )}
         ListHeaderComponent={
