@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import {useAtomValue} from 'jotai';
 import {useState} from 'react';
 import {View} from 'react-native';
@@ -9,8 +10,9 @@ import {Illustration} from '@/components/Illustration';
 import {Notice} from '@/components/Notice';
 import {Text} from '@/components/Text';
 import {CityRow} from '@/components/cities/CityRow';
-import {CitySearch} from '@/components/cities/CitySearch';
+import {CitySearch, OFFLINE_CITY_MESSAGE} from '@/components/cities/CitySearch';
 import {type LocationFailure, useDevice} from '@/device';
+import {useIsOnline} from '@/hooks/useIsOnline';
 import {useLayout} from '@/hooks/useLayout';
 import {useOriginActions} from '@/hooks/useSearchOrigin';
 
@@ -30,6 +32,7 @@ export interface CityPromptProps {
 export function CityPrompt({failure: initialFailure = null, onChosen}: CityPromptProps) {
   const {links} = useDevice();
   const {isCramped} = useLayout();
+  const isOnline = useIsOnline();
   const {chooseCity, chooseDevicePosition} = useOriginActions();
   const lastCity = useAtomValue(chosenCityAtom);
   const [failure, setFailure] = useState(initialFailure);
@@ -76,12 +79,16 @@ export function CityPrompt({failure: initialFailure = null, onChosen}: CityPromp
           isLoading={isLocating}
           onPress={locateDevice}
         />
-        <View className="items-center gap-3 px-5 pt-8">
-          {!isCramped && <Illustration name="city" size={64} />}
-          <Text color="secondary" className="text-center">
-            Going somewhere? Type its name to see places and events there before you travel.
-          </Text>
-        </View>
+        {isOnline ? (
+          <View className={clsx('items-center gap-3', isCramped ? 'pt-2' : 'px-5 pt-8')}>
+            {!isCramped && <Illustration name="city" size={64} />}
+            <Text color="secondary" className="text-center">
+              Going somewhere? Type its name to see places and events there before you travel.
+            </Text>
+          </View>
+        ) : (
+          <Notice tone="warning" icon="cloud-off-outline" message={OFFLINE_CITY_MESSAGE} />
+        )}
       </View>
     </CitySearch>
   );

@@ -15,6 +15,8 @@ import {SearchField} from '../SearchField';
 import {Skeleton} from '../Skeleton';
 import {CityRow} from './CityRow';
 
+export const OFFLINE_CITY_MESSAGE = 'You are offline. Finding a city needs a connection.';
+
 interface CitySearchProps {
   onSelect: (city: CitySummary) => void;
   /** Displayed while the field is empty. */
@@ -39,11 +41,21 @@ export function CitySearch({onSelect, children}: CitySearchProps) {
   useAnnouncement(bestCity && `Cities found. The first is ${bestCity.name}, ${bestCity.country}.`);
 
   function renderMatches() {
+    if (error && !isOnline) {
+      return (
+        <Notice
+          tone="warning"
+          icon="cloud-off-outline"
+          message={OFFLINE_CITY_MESSAGE}
+          isAnnounced
+        />
+      );
+    }
     if (error) {
       return (
         <Notice
           tone="negative"
-          message={isOnline ? getErrorMessage(error) : 'You are offline'}
+          message={getErrorMessage(error)}
           action={{label: 'Try again', onPress: () => refetch()}}
         />
       );
@@ -51,8 +63,15 @@ export function CitySearch({onSelect, children}: CitySearchProps) {
     if (!cities) {
       return (
         <Skeleton label="Looking for cities">
-          <View className="my-3 h-10 w-3/5 rounded-lg bg-neutral-tint" />
-          <View className="my-3 h-10 w-2/5 rounded-lg bg-neutral-tint" />
+          {[0, 1, 2].map(index => (
+            <View key={index} className="flex-row items-center gap-3 py-3">
+              <View className="size-10 rounded-full bg-neutral-tint" />
+              <View className="flex-1 gap-2">
+                <View className="h-4 w-2/5 rounded-lg bg-neutral-tint" />
+                <View className="h-3 w-3/5 rounded-lg bg-neutral-tint" />
+              </View>
+            </View>
+          ))}
         </Skeleton>
       );
     }
@@ -73,6 +92,7 @@ export function CitySearch({onSelect, children}: CitySearchProps) {
       <SearchField
         label="City"
         placeholder="Type a city or town"
+        shortPlaceholder="City"
         value={text}
         onChangeText={setText}
         onSubmitEditing={() => bestCity && onSelect(bestCity)}

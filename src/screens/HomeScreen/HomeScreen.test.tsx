@@ -77,3 +77,23 @@ test('a tile asks for a city when no location is known', async () => {
 
   expect(await screen.findByRole('heading', {name: 'Services in Helsinki'})).toBeOnTheScreen();
 });
+
+test('offline, Home leads to the recent searches', async () => {
+  const device = createFakeDevice();
+  device.controls.setOnline(false);
+  renderApp({device});
+
+  await pressButton('Recent searches');
+
+  expect(await screen.findByRole('heading', {name: 'No recent searches'})).toBeOnTheScreen();
+});
+
+test('offline, the city prompt says that finding a city needs a connection', async () => {
+  const device = createFakeDevice();
+  device.controls.setOnline(false);
+  renderApp({device});
+
+  await pressButton('Near you. Change location');
+
+  expect(await screen.findByText(/Finding a city needs a connection/)).toBeOnTheScreen();
+});

@@ -1,5 +1,4 @@
-import {View} from 'react-native';
-import {ScrollView} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Screen} from '@/components/Screen';
@@ -8,6 +7,7 @@ import {UpcomingEventsSection} from '@/components/events/UpcomingEventsSection';
 
 import {CategoryTiles} from './CategoryTiles';
 import {HomeHero} from './HomeHero';
+import {OfflineNotice} from './OfflineNotice';
 
 export function HomeScreen() {
   const {top, left, right} = useSafeAreaInsets();
@@ -19,6 +19,7 @@ export function HomeScreen() {
           className="-mt-5 rounded-t-2xl bg-background"
           style={{paddingLeft: left, paddingRight: right}}>
           <View className="w-full max-w-page gap-6 self-center px-5 pb-8 pt-4">
+            <OfflineNotice />
             <CategoryTiles />
             <View className="-mx-5 gap-6">
               <UpcomingEventsSection />
