@@ -44,6 +44,10 @@ export function ResultsScreen({navigation, route}: RootScreenProps<'Results'>) {
     setIsMapChosen(!isMapChosen);
   }
 
+  if (search.isLocationMissing) {
+    return <MissingLocation />;
+  }
+
   const clearArea = () => search.setArea(null);
   const isListCovered = isMapChosen && !isWide && search.center !== null;
 
@@ -57,40 +61,36 @@ export function ResultsScreen({navigation, route}: RootScreenProps<'Results'>) {
           onToggleMap={isWide || search.center === null ? undefined : toggleMap}
         />
       }>
-      {search.isLocationMissing ? (
-        <MissingLocation />
-      ) : (
-        <View className="flex-1 flex-row">
-          {/* The list stays mounted under the map, so that it keeps its scroll position. */}
-          <View
-            aria-hidden={isListCovered}
-            className={clsx(
-              isWide ? 'w-[46%] max-w-[460px] border-r border-divider' : 'flex-1',
-              isListCovered && 'invisible',
-            )}>
-            <ResultsList
+      <View className="flex-1 flex-row">
+        {/* The list stays mounted under the map, so that it keeps its scroll position. */}
+        <View
+          aria-hidden={isListCovered}
+          className={clsx(
+            isWide ? 'w-[46%] max-w-[460px] border-r border-divider' : 'flex-1',
+            isListCovered && 'invisible',
+          )}>
+          <ResultsList
+            search={search}
+            hasNotices={!isListCovered}
+            shouldFocusTitle={!route.params?.shouldFocusSearch}
+            onOpenPlace={openPlace}
+            onChangeLocation={cityPrompt.openPrompt}
+          />
+        </View>
+        {search.center && (isWide || isMapChosen) && (
+          <View className={clsx('bg-background', isWide ? 'flex-1' : 'absolute inset-0')}>
+            <MapPane
               search={search}
-              hasNotices={!isListCovered}
-              shouldFocusTitle={!route.params?.shouldFocusSearch}
+              center={search.center}
+              selectedPlaceId={selectedPlaceId}
+              onSelectPlace={setSelectedPlaceId}
               onOpenPlace={openPlace}
-              onChangeLocation={cityPrompt.openPrompt}
+              onLocate={() => cityPrompt.locateOrPrompt(clearArea)}
+              onShowList={isWide ? undefined : toggleMap}
             />
           </View>
-          {search.center && (isWide || isMapChosen) && (
-            <View className={clsx('bg-background', isWide ? 'flex-1' : 'absolute inset-0')}>
-              <MapPane
-                search={search}
-                center={search.center}
-                selectedPlaceId={selectedPlaceId}
-                onSelectPlace={setSelectedPlaceId}
-                onOpenPlace={openPlace}
-                onLocate={() => cityPrompt.locateOrPrompt(clearArea)}
-                onShowList={isWide ? undefined : toggleMap}
-              />
-            </View>
-          )}
-        </View>
-      )}
+        )}
+      </View>
       <CityPromptSheet {...cityPrompt.sheetProps} onChosen={clearArea} />
     </Screen>
   );

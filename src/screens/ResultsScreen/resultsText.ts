@@ -1,4 +1,4 @@
-import {CATEGORIES} from '@/utils/categories';
+import type {Category} from '@/api/generated';
 import {formatCount} from '@/utils/format';
 
 import type {PlaceSearchState} from './usePlaceSearch';
@@ -6,8 +6,18 @@ import type {PlaceSearchState} from './usePlaceSearch';
 export const NO_MATCH_MESSAGE = 'No place matches your criteria';
 export const SEARCH_FAILED_MESSAGE = 'Search unavailable, try again';
 
+/** Nouns, since several category labels are verbs: "Stay near you" reads as an instruction. */
+const CATEGORY_SUBJECTS: Record<Category, string> = {
+  lodging: 'Places to stay',
+  food_drink: 'Food and drink',
+  outing: 'Things to do',
+  transport: 'Transport',
+  shop: 'Shops',
+  service: 'Services',
+};
+
 export function formatResultsTitle({category, area, origin}: PlaceSearchState): string {
-  const subject = category ? CATEGORIES[category].label : 'Places';
+  const subject = category ? CATEGORY_SUBJECTS[category] : 'Places';
   if (area) {
     return `${subject} in this area`;
   }

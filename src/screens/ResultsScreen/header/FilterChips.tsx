@@ -4,6 +4,7 @@ import {ScrollView, View} from 'react-native';
 import type {Category} from '@/api/generated';
 import {Chip} from '@/components/Chip';
 import {RADIUS_OPTIONS} from '@/components/needs/RadiusPicker';
+import {CATEGORY_ICONS} from '@/components/places/categoryIcons';
 import {FiltersSheet} from '@/modals/FiltersSheet';
 import {CATEGORIES, CATEGORY_OPTIONS} from '@/utils/categories';
 import {formatNeedsLabels} from '@/utils/needsLabel';
@@ -11,7 +12,12 @@ import {formatNeedsLabels} from '@/utils/needsLabel';
 import type {PlaceSearchState} from '../usePlaceSearch';
 import {OptionSheet} from './OptionSheet';
 
-const ANY_CATEGORY = {value: null, label: 'All categories'};
+const ANY_CATEGORY = {value: null, label: 'All categories', icon: 'view-grid-outline'} as const;
+
+const SHEET_CATEGORY_OPTIONS = [
+  ANY_CATEGORY,
+  ...CATEGORY_OPTIONS.map(option => ({...option, icon: CATEGORY_ICONS[option.value]})),
+];
 
 export function FilterChips({search}: {search: PlaceSearchState}) {
   const {filters, category, area} = search;
@@ -40,7 +46,7 @@ export function FilterChips({search}: {search: PlaceSearchState}) {
             onPress={() => setOpenSheet('radius')}
           />
           <Chip
-            label={categoryLabel}
+            label={category ? categoryLabel : 'Category'}
             accessibleLabel={`Category: ${categoryLabel}`}
             trailingIcon="chevron-down"
             isSelected={category !== null}
@@ -66,7 +72,7 @@ export function FilterChips({search}: {search: PlaceSearchState}) {
       <OptionSheet<Category | null>
         isOpen={openSheet === 'category'}
         title="Category"
-        options={[ANY_CATEGORY, ...CATEGORY_OPTIONS]}
+        options={SHEET_CATEGORY_OPTIONS}
         value={category}
         onChange={search.setCategory}
         onClose={closeSheet}

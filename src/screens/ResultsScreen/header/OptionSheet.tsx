@@ -1,12 +1,13 @@
 import {View} from 'react-native';
 
+import type {IconName} from '@/components/Icon';
 import {RadioRow} from '@/components/RadioRow';
 import {BottomSheet} from '@/modals/BottomSheet';
 
 interface OptionSheetProps<Value> {
   isOpen: boolean;
   title: string;
-  options: {value: Value; label: string}[];
+  options: {value: Value; label: string; icon?: IconName}[];
   value: Value | undefined;
   onChange: (value: Value) => void;
   onClose: () => void;
@@ -25,6 +26,7 @@ export function OptionSheet<Value>({
           <RadioRow
             key={option.label}
             label={option.label}
+            icon={option.icon}
             isChecked={option.value === value}
             onPress={() => {
               onChange(option.value);

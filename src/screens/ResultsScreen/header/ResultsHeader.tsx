@@ -38,7 +38,7 @@ export function ResultsHeader({
         <SearchField
           label="Search places"
           placeholder="Search places"
-          autoFocus={shouldFocusSearch && !search.isLocationMissing}
+          autoFocus={shouldFocusSearch}
           value={search.text}
           onChangeText={search.setText}
           className="flex-1"
