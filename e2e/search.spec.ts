@@ -116,3 +116,97 @@ test('a search that failed offline loads when the connection returns', async ({p
 
   await expect(getCards(page).first()).toBeVisible();
 });
+
+test('at 200% text on a 320 pt screen, a place opens from its pin', async ({page}) => {
+  await page.setViewportSize({width: 320, height: 568});
+  await openApp(page, {fontScale: 2});
+  await page.getByRole('button', {name: 'Get around'}).click();
+  await page.getByRole('button', {name: 'Show map'}).click();
+
+  await page.getByTestId('map').getByRole('button', {name: 'Capstan Ferry Landing'}).click();
+  const card = getCards(page).filter({hasText: 'Capstan Ferry Landing'});
+  await expect(card.getByText('Capstan Ferry Landing')).toBeInViewport({ratio: 1});
+  await card.getByText('Capstan Ferry Landing').click();
+
+  await expect(page.getByRole('heading', {name: 'Capstan Ferry Landing'})).toBeFocused();
+});
+
+test('at 200% text on a 320 pt screen, onboarding keeps its button on screen', async ({page}) => {
+  await page.setViewportSize({width: 320, height: 568});
+
+  await openApp(page, {onboarded: false, fontScale: 2});
+
+  await expect(page.getByRole('button', {name: 'Next'})).toBeInViewport({ratio: 1});
+});
+
+test('at 200% text on a 320 pt screen, the offline notice does not cover the map', async ({
+  page,
+}) => {
+  await page.setViewportSize({width: 320, height: 568});
+  await searchNearMe(page, {fontScale: 2});
+  await page.getByRole('button', {name: 'Show map'}).click();
+
+  await updateDevice(page, {offline: true});
+
+  const noticeBox = await page.getByText(/Showing saved data/).boundingBox();
+  const mapBox = await page.getByTestId('map').boundingBox();
+  expect(mapBox.y).toBeGreaterThanOrEqual(noticeBox.y + noticeBox.height);
+});
+
+test('each swipe opens the next onboarding pane', async ({page}) => {
+  await openApp(page, {onboarded: false});
+
+  for (const title of ['Know before you go', 'Find places near you']) {
+    await expect(page.getByRole('heading', {name: title})).toBeVisible();
+    await page.locator('body').hover({position: {x: 300, y: 300}});
+    await page.mouse.down();
+    await page.mouse.move(100, 300, {steps: 10});
+    await page.mouse.up();
+  }
+
+  await expect(page.getByRole('heading', {name: 'Start with your needs'})).toBeVisible();
+});
+
+test('rotating keeps the selected place', async ({page}) => {
+  await page.setViewportSize({width: 320, height: 640});
+  await openApp(page);
+  await page.getByRole('button', {name: 'Get around'}).click();
+  await page.getByRole('button', {name: 'Show map'}).click();
+  const map = page.getByTestId('map');
+  await map.getByRole('button', {name: 'Capstan Ferry Landing'}).click();
+
+  await page.setViewportSize({width: 1180, height: 820});
+
+  const previewCard = getCards(page).filter({hasText: 'Capstan Ferry Landing'}).nth(1);
+  await expect(previewCard).toBeInViewport({ratio: 1});
+  await expect(map.locator('[aria-current=true]')).toHaveAccessibleName('Capstan Ferry Landing');
+});
+
+/** The share of the bounding box of a pin's opaque pixels that they fill: π/4 for a circle. */
+async function measureFillRatio(image: HTMLImageElement): Promise<number> {
+  await image.decode();
+  const size = 120;
+  const context = new OffscreenCanvas(size, size).getContext('2d')!;
+  context.drawImage(image, 0, 0, size, size);
+  const alphas = context.getImageData(0, 0, size, size).data.filter((_, index) => index % 4 === 3);
+  const opaqueIndexes = [...alphas.keys()].filter(index => alphas[index] > 200);
+  const width = new Set(opaqueIndexes.map(index => index % size)).size;
+  return opaqueIndexes.length / width ** 2;
+}
+
+for (const [placeName, shape, expectedRatio] of [
+  ['Eastgate Station', 'square', 0.95],
+  ['Capstan Ferry Landing', 'round', Math.PI / 4],
+] as const) {
+  test(`the pin of ${placeName} is ${shape}, so colour is not the only sign of certified`, async ({
+    page,
+  }) => {
+    await page.setViewportSize({width: 1180, height: 820});
+    await openApp(page);
+    await page.getByRole('button', {name: 'Get around'}).click();
+
+    const image = page.getByTestId('map').getByRole('button', {name: placeName}).locator('img');
+
+    expect(await image.evaluate(measureFillRatio)).toBeCloseTo(expectedRatio, 1);
+  });
+}

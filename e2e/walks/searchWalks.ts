@@ -9,6 +9,12 @@ async function searchPlaces(page: Page, text: string, expectedText: string | Reg
   await page.getByText(expectedText).first().waitFor();
 }
 
+async function zoomMapOut(page: Page) {
+  await page.getByTestId('map').hover({position: {x: 10, y: 10}});
+  await page.mouse.wheel(0, 60);
+  await page.getByRole('button', {name: 'Search this area'}).waitFor();
+}
+
 export const SEARCH_WALKS: Walk[] = [
   {
     name: 'onboarding',
@@ -19,6 +25,7 @@ export const SEARCH_WALKS: Walk[] = [
       {screen: 'onboarding-location', control: 'Next'},
       {screen: 'onboarding-needs', control: 'Not now'},
       {screen: 'onboarding-needs-sheet', control: 'Set my needs'},
+      {screen: 'onboarding-needs-group-sheet', control: 'Hearing', isInPlace: true},
     ],
   },
   {
@@ -41,6 +48,9 @@ export const SEARCH_WALKS: Walk[] = [
       {control: 'Get around'},
       {control: 'Show map', isInPlace: true},
       {screen: 'map-selection', control: /^Capstan Ferry Landing/, isInPlace: true},
+      {screen: 'map-moved', perform: zoomMapOut, isInPlace: true},
+      {screen: 'map-area', control: 'Search this area', isInPlace: true},
+      {screen: 'results-area', control: 'Show list', isInPlace: true},
     ],
   },
   {

@@ -15,7 +15,7 @@ export type PinCategory = 'lodging' | 'food_drink' | 'outing' | 'transport' | 's
 
 interface BasePin extends Coordinates {
   id: string;
-  /** Read by screen readers, and displayed beside a selected pin. */
+  /** Read by screen readers, and displayed in the callout. */
   title: string;
 }
 
@@ -28,6 +28,8 @@ export interface PlacePin extends BasePin {
 
 export interface ClusterPin extends BasePin {
   kind: 'cluster';
+  /** The centre of its places. The pin may be drawn beside it, clear of other pins. */
+  centroid: Coordinates;
   placeCount: number;
 }
 
@@ -42,6 +44,8 @@ export interface MapViewProps {
   ref?: Ref<MapViewHandle>;
   initialRegion: MapRegion;
   pins: MapPin[];
+  /** Displays the selected pin's title above it. */
+  isCalloutVisible: boolean;
   /** Draws the "you are here" dot. */
   userPosition?: Coordinates | null;
   /** Height of the content that covers the map's bottom edge; keeps the map's legal notice visible. */

@@ -34,6 +34,7 @@ export function PreviewMapView({
   ref,
   initialRegion,
   pins,
+  isCalloutVisible,
   userPosition,
   bottomInset = 0,
   onPinPress,
@@ -42,6 +43,7 @@ export function PreviewMapView({
 }: MapViewProps) {
   const containerRef = useRef<HTMLDivElement>(null);
   const hasDraggedRef = useRef(false);
+  const reportedCameraRef = useRef<Camera | null>(null);
   const [containerSize, setContainerSize] = useState<Size>({width: 1, height: 1});
   const [region, setRegion] = useState<MapRegion>(initialRegion);
   const [gestureCamera, setGestureCamera] = useState<Camera | null>(null);
@@ -69,11 +71,12 @@ export function PreviewMapView({
     return () => observer.disconnect();
   }, []);
 
-  const reportRegion = useEffectEvent(() =>
-    onRegionChange(getVisibleRegion(camera, size), {
-      isGesture: gestureCamera !== null,
-    }),
-  );
+  const reportRegion = useEffectEvent(() => {
+    // A resize reports the region again, and is not a gesture.
+    const isGesture = gestureCamera !== null && gestureCamera !== reportedCameraRef.current;
+    reportedCameraRef.current = gestureCamera;
+    onRegionChange(getVisibleRegion(camera, size), {isGesture});
+  });
   useEffect(() => {
     const timer = setTimeout(() => reportRegion(), SETTLE_DELAY_MS);
     return () => clearTimeout(timer);
@@ -126,7 +129,13 @@ export function PreviewMapView({
         <div className="preview-map-user" style={{left: userPoint.x, top: userPoint.y}} />
       )}
       {pins.map(pin => (
-        <MapMarker key={pin.id} pin={pin} point={getScreenPoint(pin)} onPress={onPinPress} />
+        <MapMarker
+          key={pin.id}
+          pin={pin}
+          point={getScreenPoint(pin)}
+          isCalloutVisible={isCalloutVisible}
+          onPress={onPinPress}
+        />
       ))}
     </div>
   );

@@ -26,12 +26,17 @@ interface PlaceCardProps {
   action?: ReactNode;
   /** A badge such as "No longer listed". */
   warning?: string;
+  /** For a card that covers the map: less padding, and no thumbnail in a narrow window. */
+  isCompact?: boolean;
 }
 
-export function PlaceCard({place, onPress, action, warning}: PlaceCardProps) {
-  const {isCramped} = useLayout();
+export function PlaceCard({place, onPress, action, warning, isCompact}: PlaceCardProps) {
+  const {isNarrow, isCramped} = useLayout();
   const needLines = buildNeedLines(place, useCriterionLabel());
   const score = getMatchScore(place);
+  const hasBadges = Boolean(warning || place.certified || score);
+  const hasThumbnail = !(isCompact ? isNarrow : isCramped);
+  const hasActionAtTop = isCramped && Boolean(action);
 
   return (
     <View>
@@ -39,10 +44,10 @@ export function PlaceCard({place, onPress, action, warning}: PlaceCardProps) {
         role="button"
         label={describePlace(place, needLines, warning)}
         onPress={onPress}
-        className="flex-row gap-3 px-5 py-4">
+        className={clsx('flex-row gap-3', isCompact ? 'px-4 py-3' : 'px-5 py-4')}>
         <View className="flex-1 gap-1">
-          {(warning || place.certified || score) && (
-            <View className={clsx('mb-0.5 flex-row flex-wrap gap-1.5', isCramped && 'pr-8')}>
+          {hasBadges && (
+            <View className={clsx('mb-0.5 flex-row flex-wrap gap-1.5', hasActionAtTop && 'pr-8')}>
               {warning && <Badge label={warning} tone="negative" icon="alert-circle" />}
               {place.certified && <Badge label="Certified" tone="info" icon="check-decagram" />}
               {score && (
@@ -53,7 +58,7 @@ export function PlaceCard({place, onPress, action, warning}: PlaceCardProps) {
               )}
             </View>
           )}
-          <Text variant="strong" className={clsx(isCramped && 'pr-8')}>
+          <Text variant="strong" className={clsx(hasActionAtTop && !hasBadges && 'pr-8')}>
             {place.name}
           </Text>
           <View className="flex-row flex-wrap items-center gap-x-2">
@@ -73,7 +78,7 @@ export function PlaceCard({place, onPress, action, warning}: PlaceCardProps) {
             </IconText>
           ))}
         </View>
-        {!isCramped && (
+        {hasThumbnail && (
           <View className={clsx(Boolean(action) && 'pb-7')}>
             <PlaceThumbnail place={place} />
           </View>

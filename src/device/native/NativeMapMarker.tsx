@@ -9,21 +9,27 @@ const CENTRE_ANCHOR = {x: 0.5, y: 0.5};
 
 interface NativeMapMarkerProps {
   pin: MapPin;
+  /** Applies while `pin` is selected. */
+  isCalloutVisible: boolean;
   onPress: (pin: MapPin) => void;
 }
 
-export function NativeMapMarker({pin, onPress}: NativeMapMarkerProps) {
+export function NativeMapMarker({pin, isCalloutVisible, onPress}: NativeMapMarkerProps) {
   const markerRef = useRef<MapMarker>(null);
   const isSelected = pin.kind === 'place' && pin.isSelected;
 
-  // The callout displays the title, also when the selection comes from a card.
+  // A press always opens the platform's callout, and a selection from a card never does.
   useEffect(() => {
     const marker = markerRef.current;
-    if (isSelected) {
+    if (!isSelected) {
+      return;
+    }
+    if (isCalloutVisible) {
       marker?.showCallout();
       return () => marker?.hideCallout();
     }
-  }, [isSelected]);
+    marker?.hideCallout();
+  }, [isCalloutVisible, isSelected]);
 
   return (
     <Marker

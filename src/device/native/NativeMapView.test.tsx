@@ -61,9 +61,16 @@ test('a marker press that reaches the map is not a press on the map', () => {
 });
 
 test('the selected marker shows its callout', () => {
-  const {commands} = renderMap({pins: [{...pin, isSelected: true}]});
+  const {commands} = renderMap({pins: [{...pin, isSelected: true}], isCalloutVisible: true});
 
   expect(commands.showCallout).toHaveBeenCalledTimes(1);
+});
+
+test('with isCalloutVisible=false the selected marker closes the callout that a press opened', () => {
+  const {commands} = renderMap({pins: [{...pin, isSelected: true}], isCalloutVisible: false});
+
+  expect(commands.hideCallout).toHaveBeenCalledTimes(1);
+  expect(commands.showCallout).not.toHaveBeenCalled();
 });
 
 test('a movement after a touch is a gesture, although Apple Maps does not say so', () => {

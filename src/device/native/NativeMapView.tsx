@@ -22,6 +22,7 @@ export function NativeMapView({
   ref,
   initialRegion,
   pins,
+  isCalloutVisible,
   userPosition,
   bottomInset = 0,
   onPinPress,
@@ -78,7 +79,12 @@ export function NativeMapView({
           }
         }}>
         {pins.map(pin => (
-          <NativeMapMarker key={pin.id} pin={pin} onPress={onPinPress} />
+          <NativeMapMarker
+            key={pin.id}
+            pin={pin}
+            isCalloutVisible={isCalloutVisible}
+            onPress={onPinPress}
+          />
         ))}
       </MapView>
     </View>

@@ -1,4 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
+import clsx from 'clsx';
 import {View} from 'react-native';
 
 import {useApiClient} from '@/api/apiClient';
@@ -13,8 +14,14 @@ import {useOriginActions} from '@/hooks/useSearchOrigin';
 import {SEARCH_FAILED_MESSAGE} from './resultsText';
 import type {PlaceSearchState} from './usePlaceSearch';
 
+interface SearchNoticesProps {
+  search: PlaceSearchState;
+  /** The margins of each notice. */
+  noticeClassName: string;
+}
+
 /** What the user should know about the results on show, above the list or the map. */
-export function SearchNotices({search}: {search: PlaceSearchState}) {
+export function SearchNotices({search, noticeClassName}: SearchNoticesProps) {
   const {query, queryText} = search;
   const isOnline = useIsOnline();
   const {chooseCity} = useOriginActions();
@@ -37,14 +44,14 @@ export function SearchNotices({search}: {search: PlaceSearchState}) {
           tone="negative"
           message={SEARCH_FAILED_MESSAGE}
           action={{label: 'Try again', onPress: () => query.refetch()}}
-          className="mt-3"
+          className={noticeClassName}
         />
       )}
       {query.data && !query.isPlaceholderData && (
         <OfflineBanner
           fetchedAt={query.dataUpdatedAt}
           isStale={query.isRefetchError}
-          className="mt-3"
+          className={noticeClassName}
         />
       )}
       {correctedQuery && (
@@ -52,14 +59,15 @@ export function SearchNotices({search}: {search: PlaceSearchState}) {
           icon="spellcheck"
           message={`Nothing matched “${queryText}”. Showing results for “${correctedQuery}”.`}
           isAnnounced
-          className="mt-3"
+          className={noticeClassName}
         />
       )}
       {namedCity && (
-        <View className="mt-3 rounded-xl border border-divider bg-raised px-3">
+        <View className={clsx('rounded-xl border border-divider bg-raised px-3', noticeClassName)}>
           <CityRow
             city={namedCity}
             title={`Places in ${namedCity.name}`}
+            hasChevron
             onPress={() => searchInCity(namedCity)}
           />
         </View>

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {Button} from '@/components/Button';
 import {ScreenTitle} from '@/components/ScreenTitle';
 import {Text} from '@/components/Text';
+import {useLayout} from '@/hooks/useLayout';
 
 import {SearchNotices} from '../SearchNotices';
 import {formatResultCount, formatResultsOrder, formatResultsTitle} from '../resultsText';
@@ -23,6 +24,7 @@ export function ResultsSummary({
   hasNotices,
   onChangeLocation,
 }: ResultsSummaryProps) {
+  const {isCramped} = useLayout();
   const Title = shouldFocusTitle ? ScreenTitle : Text;
   const resultCount = formatResultCount(search);
   const isEmpty = search.query.data?.pages[0]?.items.length === 0;
@@ -33,7 +35,7 @@ export function ResultsSummary({
           {formatResultsTitle(search)}
         </Title>
         <Button
-          label="Change"
+          label={isCramped ? 'Change location' : 'Change'}
           accessibleLabel="Change location"
           variant="text"
           size="compact"
@@ -54,7 +56,7 @@ export function ResultsSummary({
       {search.area && !isEmpty && (
         <Text variant="small">Distances are from the centre of the area.</Text>
       )}
-      {hasNotices && <SearchNotices search={search} />}
+      {hasNotices && <SearchNotices search={search} noticeClassName="mt-3" />}
     </View>
   );
 }

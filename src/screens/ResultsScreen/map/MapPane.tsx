@@ -1,7 +1,9 @@
 import {EmptyState} from '@/components/EmptyState';
 import {ScrollContent} from '@/components/ScrollContent';
 import {useDevice} from '@/device';
+import {useLayout} from '@/hooks/useLayout';
 
+import {MapNotices} from './MapNotices';
 import {ResultsMap, type ResultsMapProps} from './ResultsMap';
 
 interface MapPaneProps extends ResultsMapProps {
@@ -10,8 +12,19 @@ interface MapPaneProps extends ResultsMapProps {
 }
 
 export function MapPane({onShowList, ...mapProps}: MapPaneProps) {
+  const {search, selectedPlaceId} = mapProps;
+  const {isWide, isCramped} = useLayout();
+  const hasCard = search.query.data?.pages[0]?.items.some(place => place.id === selectedPlaceId);
+  // A wide layout has the notices in its list. With large text, they and a card would fill the map.
+  const hasNotices = !isWide && !(isCramped && hasCard);
+
   if (useDevice().config.isMapAvailable) {
-    return <ResultsMap {...mapProps} />;
+    return (
+      <>
+        {hasNotices && <MapNotices search={search} />}
+        <ResultsMap {...mapProps} />
+      </>
+    );
   }
   return (
     <ScrollContent className="justify-center">

@@ -20,6 +20,8 @@ const PEEK_WIDTH = 16;
 interface PreviewCarouselProps {
   places: PlaceSummary[];
   selectedIndex: number;
+  /** False when distances are from the centre of an area, which a card cannot explain. */
+  hasDistances: boolean;
   mapSize: {width: number; height: number};
   onSwipeToPlace: (place: PlaceSummary) => void;
   onOpenPlace: (place: PlaceSummary) => void;
@@ -28,6 +30,7 @@ interface PreviewCarouselProps {
 export function PreviewCarousel({
   places,
   selectedIndex,
+  hasDistances,
   mapSize,
   onSwipeToPlace,
   onOpenPlace,
@@ -45,6 +48,10 @@ export function PreviewCarousel({
   }, [selectedIndex, stride]);
 
   function handleScroll({nativeEvent}: NativeSyntheticEvent<NativeScrollEvent>) {
+    // A rotation moves the offset before `mapSize` follows, and is not a swipe.
+    if (Math.abs(nativeEvent.layoutMeasurement.width - mapSize.width) > 1) {
+      return;
+    }
     const index = Math.round(nativeEvent.contentOffset.x / stride);
     const place = places[index];
     if (place && index !== selectedIndex) {
@@ -78,7 +85,11 @@ export function PreviewCarousel({
             className="rounded-xl border border-divider bg-raised"
             style={{boxShadow: shadows.floating}}>
             <ScrollView bounces={false} nestedScrollEnabled style={{maxHeight: mapSize.height / 2}}>
-              <PlaceCard place={item} onPress={() => onOpenPlace(item)} />
+              <PlaceCard
+                place={hasDistances ? item : {...item, distanceMeters: undefined}}
+                isCompact
+                onPress={() => onOpenPlace(item)}
+              />
             </ScrollView>
           </View>
         </View>

@@ -63,9 +63,33 @@ test('"Search this area" searches the visible region', async () => {
   );
 });
 
+test('after "Search this area" a preview card gives no distance from the user', async () => {
+  await openMap();
+  const region = {lat: 51.38, lon: -2.36, latDelta: 0.036, lonDelta: 0.03};
+  fireEvent(screen.getByTestId('map'), 'regionChange', region, {isGesture: true});
+
+  await pressButton('Search this area');
+
+  expect(
+    await screen.findByRole('button', {name: /^The Linden Café, Café, Bristol,/}),
+  ).toBeOnTheScreen();
+});
+
 test('a build without a Maps key explains why there is no map', async () => {
   await openMap({device: createFakeDevice({isMapAvailable: false})});
 
   expect(screen.getByRole('heading', {name: 'The map is unavailable'})).toBeOnTheScreen();
   expect(screen.queryByTestId('map')).not.toBeOnTheScreen();
+});
+
+test('offline with nothing stored, the map leads to the recent searches', async () => {
+  const device = createFakeDevice();
+  device.controls.setOnline(false);
+  renderApp({route: {name: 'Results'}, device});
+  await screen.findByRole('heading', {name: 'You are offline'});
+  await pressButton('Show map');
+
+  await pressButton('Recent searches');
+
+  expect(await screen.findByRole('heading', {name: 'No recent searches'})).toBeOnTheScreen();
 });

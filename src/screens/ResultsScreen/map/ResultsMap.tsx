@@ -10,8 +10,9 @@ import {shadows} from '@/theme/tokens';
 import type {PlaceSearchState} from '../usePlaceSearch';
 import {MapStatus} from './MapStatus';
 import {PreviewCarousel} from './PreviewCarousel';
-import {buildPins, getZoomLevel} from './buildPins';
+import {buildPins} from './buildPins';
 import {getRegionArea} from './mapRegions';
+import {canShowCallout, getZoomLevel} from './pinLayout';
 import {useMapCamera} from './useMapCamera';
 
 const NO_PLACES: PlaceSummary[] = [];
@@ -53,9 +54,12 @@ export function ResultsMap({
         ref={camera.mapRef}
         initialRegion={camera.initialRegion}
         pins={pins}
+        isCalloutVisible={canShowCallout(pins, camera.region, size.width)}
         userPosition={search.origin?.city === null ? search.origin : null}
         bottomInset={coveredHeight}
-        onPinPress={pin => (pin.kind === 'cluster' ? camera.zoomIn(pin) : onSelectPlace(pin.id))}
+        onPinPress={pin =>
+          pin.kind === 'cluster' ? camera.zoomIn(pin.centroid) : onSelectPlace(pin.id)
+        }
         onPress={() => onSelectPlace(null)}
         onRegionChange={camera.handleRegionChange}
       />
@@ -81,8 +85,11 @@ export function ResultsMap({
           style={{bottom: bottomInset}}
           onLayout={event => setCarouselHeight(event.nativeEvent.layout.height)}>
           <PreviewCarousel
+            // A scroll offset from another width would select a different card.
+            key={size.width}
             places={places}
             selectedIndex={selectedIndex}
+            hasDistances={search.area === null}
             mapSize={size}
             onOpenPlace={onOpenPlace}
             onSwipeToPlace={place => {

@@ -26,3 +26,10 @@ test('places at one address separate at the closest zoom', () => {
 test('only the pin of a certified place is marked as certified', () => {
   expect(buildPins(NEIGHBOURS, null, 19).filter(pin => pin.isCertified)).toMatchObject([{id: '0'}]);
 });
+
+test('a cluster that moves aside for the selected pin keeps its centroid', () => {
+  const [cluster] = buildPins(NEIGHBOURS, '1', 12);
+
+  expect(cluster.lat).not.toBeCloseTo(51.4501, 4);
+  expect(cluster.centroid.lat).toBeCloseTo(51.4501, 4);
+});

@@ -3,16 +3,11 @@ import Supercluster from 'supercluster';
 import type {PlaceSummary} from '@/api/generated';
 import type {MapPin, PlacePin} from '@/device';
 
-const TILE_SIZE = 256;
-/** Pins closer than this many points merge, so that each stays a full-size target. */
-const CLUSTER_RADIUS = 44;
-const MAXIMUM_CLUSTER_ZOOM = 18;
+import {TILE_SIZE, separatePins} from './pinLayout';
 
-/** The Web Mercator zoom level at which `lonDelta` degrees span `mapWidth` points. */
-export function getZoomLevel(lonDelta: number, mapWidth: number): number {
-  // Rounding up would cluster for a larger scale than the map has, and let pins overlap.
-  return Math.floor(Math.log2((360 * mapWidth) / (TILE_SIZE * lonDelta)));
-}
+/** Places closer than this many points merge, which leaves room for `separatePins`. */
+const CLUSTER_RADIUS = 60;
+const MAXIMUM_CLUSTER_ZOOM = 18;
 
 function createPlacePin(place: PlaceSummary, isSelected: boolean): PlacePin {
   const {id, lat, lon, category} = place;
@@ -36,7 +31,8 @@ export function buildPins(
 ): MapPin[] {
   const index = new Supercluster<{place: PlaceSummary}>({
     extent: TILE_SIZE,
-    radius: CLUSTER_RADIUS,
+    // Supercluster has whole zoom levels only.
+    radius: CLUSTER_RADIUS / 2 ** (zoomLevel % 1),
     maxZoom: MAXIMUM_CLUSTER_ZOOM,
   }).load(
     places
@@ -49,7 +45,7 @@ export function buildPins(
   );
 
   const pins = index
-    .getClusters([-180, -90, 180, 90], zoomLevel)
+    .getClusters([-180, -90, 180, 90], Math.floor(zoomLevel))
     .map(({geometry, properties}): MapPin => {
       if (!('cluster' in properties)) {
         return createPlacePin(properties.place, false);
@@ -61,11 +57,13 @@ export function buildPins(
         id: `cluster-${properties.cluster_id}`,
         lat,
         lon,
+        centroid: {lat, lon},
         placeCount,
         title: `${placeCount} places. Zoom in`,
       };
     });
 
   const selectedPlace = places.find(place => place.id === selectedPlaceId);
-  return selectedPlace ? [...pins, createPlacePin(selectedPlace, true)] : pins;
+  const selectedPins = selectedPlace ? [createPlacePin(selectedPlace, true)] : [];
+  return separatePins([...pins, ...selectedPins], zoomLevel);
 }

@@ -9,7 +9,7 @@ const MINIMUM_RADIUS_KM = 0.2;
 const MARGIN_FACTOR = 1.5;
 
 /** Wraps a longitude, or a difference between two, into [-180, 180). */
-function wrapLongitude(degrees: number): number {
+export function wrapLongitude(degrees: number): number {
   return ((((degrees + 180) % 360) + 360) % 360) - 180;
 }
 
