@@ -1,23 +1,19 @@
 """Fixtures for every test: a migrated database of this run's own, emptied after each test."""
 
-import os
-import uuid
 from contextlib import contextmanager
 
-import psycopg
 import pytest
 from flask import has_app_context
 from flask.testing import FlaskClient
 from flask_migrate import upgrade
 from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
-from sqlalchemy import event, make_url, text
+from sqlalchemy import event, text
 
+from tests.databases import create_database
 from waywell import create_app
 from waywell.config import Settings
 from waywell.database import db
-
-DEFAULT_DATABASE_URL = "postgresql://postgres@127.0.0.1:5432/postgres"
 
 hypothesis_settings.register_profile(
     "seeded",
@@ -42,13 +38,8 @@ class CommittingClient(FlaskClient):
 
 @pytest.fixture(scope="session")
 def database_url():
-    server_url = os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)
-    database_name = f"waywell_test_{uuid.uuid4().hex[:12]}"
-    with psycopg.connect(server_url, autocommit=True) as connection:
-        connection.execute(f"CREATE DATABASE {database_name} TEMPLATE template0 ENCODING 'UTF8'")
-        connection.execute(f"ALTER DATABASE {database_name} SET synchronous_commit = off")
-        yield make_url(server_url).set(database=database_name).render_as_string(False)
-        connection.execute(f"DROP DATABASE {database_name} WITH (FORCE)")
+    with create_database() as url:
+        yield url
 
 
 @pytest.fixture(scope="session")
