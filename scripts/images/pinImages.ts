@@ -1,21 +1,12 @@
 import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
 
-import type {PinCategory} from '@/device';
+import {CATEGORY_ICONS} from '@/components/places/categoryIcons';
 import {CLUSTER_SIZES} from '@/device/pinImageNames';
 import {lightColors} from '@/theme/tokens';
 
 import type {ImageDefinition} from './renderImages';
 
 type GlyphName = keyof typeof glyphMap;
-
-const CATEGORY_GLYPHS: Record<PinCategory, GlyphName> = {
-  lodging: 'bed',
-  food_drink: 'silverware-fork-knife',
-  outing: 'drama-masks',
-  transport: 'bus',
-  shop: 'shopping',
-  service: 'office-building',
-};
 
 // An image is also its marker's touch target.
 const PIN_SIZE = 48;
@@ -66,7 +57,7 @@ export const pinImages: ImageDefinition[] = [
     'check-decagram',
     `background:${lightColors.primary};border-radius:24%`,
   ),
-  ...Object.entries(CATEGORY_GLYPHS).flatMap(([category, glyph]) =>
+  ...Object.entries(CATEGORY_ICONS).flatMap(([category, glyph]) =>
     definePlacePins(category, glyph, `background:${lightColors.body}`),
   ),
   ...CLUSTER_SIZES.flatMap(defineClusterPin),
