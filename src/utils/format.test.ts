@@ -1,6 +1,7 @@
 import {formatDistance, formatSpokenDistance} from './format';
 
 test.each([
+  [3, '10\u00a0m'],
   [347, '350\u00a0m'],
   [994, '990\u00a0m'],
   [996, '1\u00a0km'],

@@ -1,7 +1,7 @@
 const NO_BREAK_SPACE = '\u00a0';
 
 export function formatDistance(meters: number): string {
-  const roundedMeters = Math.round(meters / 10) * 10;
+  const roundedMeters = Math.max(Math.round(meters / 10), 1) * 10;
   if (roundedMeters < 1000) {
     return `${roundedMeters}${NO_BREAK_SPACE}m`;
   }
