@@ -25,7 +25,7 @@ export function MemberCard({profile: {displayName, email, role}}: {profile: Prof
       {!isCramped && <Avatar name={displayName} isLarge />}
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-2">
-          <Text variant={isNarrow ? 'heading' : 'title'} role="none" className="min-w-0 shrink">
+          <Text variant={isNarrow ? 'heading' : 'title'} role="none" className="shrink">
             {name}
           </Text>
           <Icon name="pencil-outline" size={20} color="link" />

@@ -54,6 +54,7 @@ export function PlaceField({centre, onTypeAddress}: PlaceFieldProps) {
             <SearchField
               label="Place name"
               placeholder="Theatre, museum, library…"
+              shortPlaceholder="Place name"
               value={text}
               onChangeText={setText}
             />

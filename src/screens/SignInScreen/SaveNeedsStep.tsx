@@ -20,7 +20,7 @@ export function SaveNeedsStep({savedIds, newIds, onFinished}: SaveNeedsStepProps
 
   return (
     <AccountStep
-      illustration="bookmark"
+      illustration="sunflower"
       title="Save these needs to your profile?"
       message="Waywell will use them in every search. Only you can see them."
       footer={
