@@ -1,6 +1,7 @@
 import {useForm} from 'react-hook-form';
 
 import {useIsOnline} from '@/hooks/useIsOnline';
+import {LeaveDraftGuard} from '@/modals/LeaveDraftGuard';
 import {useProfile} from '@/session/useSession';
 import {useUpdateProfile} from '@/session/useUpdateProfile';
 import {buildLengthRule} from '@/utils/buildLengthRule';
@@ -14,14 +15,16 @@ const NAME_RULE = buildLengthRule(2, 40, 'Use at least 2 characters.');
 
 interface DisplayNameStepProps {
   submitLabel: string;
+  /** The step is a screen of its own: it asks before discarding a change, and closes once saved. */
+  isStandalone?: boolean;
   onSaved: () => void;
 }
 
-export function DisplayNameStep({submitLabel, onSaved}: DisplayNameStepProps) {
+export function DisplayNameStep({submitLabel, isStandalone, onSaved}: DisplayNameStepProps) {
   const displayName = useProfile()?.displayName ?? '';
   const isOnline = useIsOnline();
   const update = useUpdateProfile();
-  const {control, handleSubmit} = useForm({defaultValues: {displayName}});
+  const {control, formState, handleSubmit} = useForm({defaultValues: {displayName}});
   const submitName = handleSubmit(values => update.mutate(values, {onSuccess: onSaved}));
 
   return (
@@ -49,6 +52,9 @@ export function DisplayNameStep({submitLabel, onSaved}: DisplayNameStepProps) {
         onSubmitEditing={submitName}
       />
       <SubmitError error={update.error} />
+      {isStandalone && (
+        <LeaveDraftGuard hasDraft={formState.isDirty} isFinished={update.isSuccess} />
+      )}
     </AccountStep>
   );
 }

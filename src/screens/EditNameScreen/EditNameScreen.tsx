@@ -3,17 +3,15 @@ import {useQueryClient} from '@tanstack/react-query';
 import {reviewKeys} from '@/api/reviewQueries';
 import {DisplayNameStep} from '@/components/account/DisplayNameStep';
 import {useToast} from '@/hooks/useToast';
-import type {RootScreenProps} from '@/navigation/routes';
 
-export function EditNameScreen({navigation}: RootScreenProps<'EditName'>) {
+export function EditNameScreen() {
   const queryClient = useQueryClient();
   const showToast = useToast();
 
   function finishEditing() {
     void queryClient.invalidateQueries({queryKey: reviewKeys.all});
     showToast('Name saved');
-    navigation.goBack();
   }
 
-  return <DisplayNameStep submitLabel="Save name" onSaved={finishEditing} />;
+  return <DisplayNameStep submitLabel="Save name" isStandalone onSaved={finishEditing} />;
 }
