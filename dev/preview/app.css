@@ -32,9 +32,11 @@ body {
   zoom: var(--font-scale);
 }
 
-/* Unlike CSS, Yoga lets text shrink below the width of its longest word. */
-[dir='auto'] {
+/* Under Yoga, text wraps at its parent's width, shrinks only if told to, and then without limit. */
+:where([dir='auto']) {
   min-width: 0;
+  max-width: 100%;
+  flex-shrink: 0;
 }
 
 /* A phone draws no focus ring around a field, or a heading that takes screen-reader focus. */

@@ -33,7 +33,7 @@ export function UpcomingEventsSection() {
       {!origin && !isLocating && (
         <Notice
           icon="calendar-search"
-          message="Tell us where you are to see events within 30 km."
+          message={'Tell us where you are to see events within 30\u00a0km.'}
           action={{label: 'Choose a city', onPress: cityPrompt.openPrompt}}
           className="mx-5"
         />
