@@ -25,7 +25,7 @@ export function ReviewStatusNotice({review}: {review: ReviewState}) {
         tone="negative"
         icon="eye-off-outline"
         isAnnounced={false}
-        message={`A moderator hid this review, so only you can see it.\nReason: ${review.rejectReason}`}
+        message={`A moderator hid this, so only you can see it.\nReason: ${review.rejectReason}`}
       />
     );
   }

@@ -64,7 +64,7 @@ test('the author of a pending review sees that it awaits a moderator', async () 
   renderSection([createReview({status: 'pending', rejectReason: 'It replaces a hidden review.'})]);
 
   expect(await screen.findByText(/^Waiting for a moderator/)).toBeOnTheScreen();
-  expect(screen.queryByText(/A moderator hid this review/)).toBeNull();
+  expect(screen.queryByText(/A moderator hid this/)).toBeNull();
 });
 
 test('deleting a hidden review warns that its replacement will be checked', async () => {

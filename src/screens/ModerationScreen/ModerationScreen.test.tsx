@@ -130,6 +130,24 @@ test('a reported review is rejected with a common reason', async () => {
   expect(listDecisions(app)).toEqual([{reason: 'Advertising', version: 3}]);
 });
 
+test.each([
+  ['pending', 'Replaces a hidden review'],
+  ['reported', 'Reported'],
+] as const)('a %s review with no report is labelled "%s"', async (status, expectedLabel) => {
+  const {api} = renderModeration();
+  api.addHandlers(
+    defineHandler<ListReportedReviewsData, ListReportedReviewsResponse>(
+      'GET',
+      '/moderation/reviews',
+      () => ({items: [{...REVIEW, status, reportCount: 0}], nextCursor: null}),
+    ),
+  );
+
+  await pressButton('Reviews (1)');
+
+  expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+});
+
 test('an event edited while on screen is approved only after it is read again', async () => {
   const app = renderModeration();
   await screen.findByRole('heading', {name: 'Relaxed concert'});

@@ -16,13 +16,18 @@ export function ReportedReviewCard({review}: {review: ReportedReview}) {
   const {version, targetName, reportCount} = review;
   const path = {review_id: review.id};
   const authorName = review.authorName ?? 'a former member';
-  // A pending review has no report, and a report is deleted with its reporter's account.
-  const badgeLabel = reportCount > 0 ? formatCount(reportCount, 'report') : 'Needs a check';
+  const isPending = review.status === 'pending';
+  // A report is deleted with its reporter's account, so reportCount can be 0.
+  const reportLabel = reportCount > 0 ? formatCount(reportCount, 'report') : 'Reported';
 
   return (
     <View className="gap-3 p-5">
       <View className="gap-2">
-        <Badge label={badgeLabel} tone="warning" icon="flag" />
+        {isPending ? (
+          <Badge label="Replaces a hidden review" tone="warning" icon="eye-off-outline" />
+        ) : (
+          <Badge label={reportLabel} tone="warning" icon="flag" />
+        )}
         <ReviewTargetButton
           review={review}
           caption={`Review by ${authorName} · ${formatReviewDate(review)}`}
@@ -34,7 +39,7 @@ export function ReportedReviewCard({review}: {review: ReportedReview}) {
         </Text>
         <Text>{review.text}</Text>
       </View>
-      <Text variant="small">Approve lets everyone read it. Reject hides it.</Text>
+      <Text variant="small">{`Approve ${isPending ? 'publishes' : 'keeps'} this review. Reject hides it.`}</Text>
       <DecisionButtons
         key={review.id}
         subject={`Review of ${targetName} by ${authorName}`}
