@@ -32,7 +32,6 @@ export function CorrectionDecision({correction}: {correction: PendingCorrection}
   const sheetProps = {
     isOpen: isSheetRequested && !decision.isSuccess,
     isLoading: decision.isPending,
-    errorMessage: decision.isError ? getErrorMessage(decision.error) : null,
     onCancel: () => setIsSheetRequested(false),
   };
 
@@ -60,6 +59,7 @@ export function CorrectionDecision({correction}: {correction: PendingCorrection}
         <PositionSheet
           {...sheetProps}
           correction={correction}
+          error={decision.error}
           suggestedPosition={correction.position}
           onConfirm={position => approveFromSheet({position})}
         />
@@ -69,6 +69,7 @@ export function CorrectionDecision({correction}: {correction: PendingCorrection}
           title="This place is certified"
           message={`Waywell vouches for what it says about ${correction.placeName}. Approve only if you have checked this yourself.`}
           confirmLabel="Approve"
+          errorMessage={decision.isError ? getErrorMessage(decision.error) : null}
           onConfirm={() => approveFromSheet({isCertifiedConfirmed: true})}
         />
       )}

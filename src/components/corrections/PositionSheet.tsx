@@ -3,11 +3,12 @@ import {View} from 'react-native';
 
 import type {PendingCorrection, PlacePosition} from '@/api/generated';
 import {useDevice} from '@/device';
+import {useIsOnline} from '@/hooks/useIsOnline';
 import {BottomSheet} from '@/modals/BottomSheet';
 
 import {Button} from '../Button';
-import {Notice} from '../Notice';
 import {Text} from '../Text';
+import {SubmitError} from '../form/SubmitError';
 import {TextField} from '../form/TextField';
 import {formatCorrectionAddress} from './correctionText';
 import {formatPosition, parsePosition} from './positionText';
@@ -17,7 +18,7 @@ interface PositionSheetProps {
   correction: PendingCorrection;
   suggestedPosition: PlacePosition;
   isLoading: boolean;
-  errorMessage: string | null;
+  error: unknown;
   onConfirm: (position: PlacePosition) => void;
   onCancel: () => void;
 }
@@ -27,10 +28,11 @@ export function PositionSheet({
   correction,
   suggestedPosition,
   isLoading,
-  errorMessage,
+  error,
   onConfirm,
   onCancel,
 }: PositionSheetProps) {
+  const isOnline = useIsOnline();
   const {links} = useDevice();
   const {placeName, isPositionApproximate} = correction;
   const address = formatCorrectionAddress(correction);
@@ -62,8 +64,13 @@ export function PositionSheet({
       onClose={onCancel}
       footer={
         <>
-          {errorMessage && <Notice tone="negative" message={errorMessage} />}
-          <Button label="Approve" isLoading={isLoading} onPress={confirmPosition} />
+          <SubmitError error={error} />
+          <Button
+            label="Approve"
+            isDisabled={!isOnline}
+            isLoading={isLoading}
+            onPress={confirmPosition}
+          />
         </>
       }>
       <View className="gap-4">

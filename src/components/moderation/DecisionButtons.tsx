@@ -41,8 +41,7 @@ export function DecisionButtons({
   const isEdited = version !== readVersion;
   const isSheetOpen = isSheetRequested && !isEdited;
   const isDisabled = !isOnline || isEdited;
-  const errorMessage =
-    decision.isError && !isOutdatedError(decision.error) ? getErrorMessage(decision.error) : null;
+  const error = isOutdatedError(decision.error) ? null : decision.error;
 
   const explainClosedSheet = useEffectEvent(() => {
     if (isSheetOpen && decision.isIdle) {
@@ -70,7 +69,7 @@ export function DecisionButtons({
           action={{label: 'I have read it again', onPress: acknowledgeEdit}}
         />
       )}
-      {errorMessage && !isSheetOpen && <Notice tone="negative" message={errorMessage} />}
+      {error && !isSheetOpen && <Notice tone="negative" message={getErrorMessage(error)} />}
       <ButtonRow>
         <Button
           label="Reject"
@@ -96,7 +95,7 @@ export function DecisionButtons({
         subject={subject}
         commonReasons={commonReasons}
         isLoading={decision.isPending}
-        errorMessage={errorMessage}
+        error={error}
         onClose={() => setIsSheetRequested(false)}
         onReject={reason =>
           decision.mutate({send: () => onReject(reason), successMessage: `Rejected: ${subject}`})

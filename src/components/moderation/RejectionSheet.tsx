@@ -1,13 +1,14 @@
 import {useForm} from 'react-hook-form';
 import {View} from 'react-native';
 
+import {useIsOnline} from '@/hooks/useIsOnline';
 import {BottomSheet} from '@/modals/BottomSheet';
 import {buildLengthRule} from '@/utils/buildLengthRule';
 
 import {Button} from '../Button';
 import {Chip} from '../Chip';
-import {Notice} from '../Notice';
 import {Text} from '../Text';
+import {SubmitError} from '../form/SubmitError';
 import {TextField} from '../form/TextField';
 
 const MAX_REASON_LENGTH = 500;
@@ -18,7 +19,7 @@ interface RejectionSheetProps {
   subject: string;
   commonReasons: readonly string[];
   isLoading: boolean;
-  errorMessage: string | null;
+  error: unknown;
   onReject: (reason: string) => void;
   onClose: () => void;
 }
@@ -28,10 +29,11 @@ export function RejectionSheet({
   subject,
   commonReasons,
   isLoading,
-  errorMessage,
+  error,
   onReject,
   onClose,
 }: RejectionSheetProps) {
+  const isOnline = useIsOnline();
   const {control, handleSubmit, setValue} = useForm({defaultValues: {reason: ''}});
   return (
     <BottomSheet
@@ -40,11 +42,12 @@ export function RejectionSheet({
       onClose={onClose}
       footer={
         <>
-          {errorMessage && <Notice tone="negative" message={errorMessage} />}
+          <SubmitError error={error} />
           <Button
             label="Reject"
             accessibleLabel="Reject with this reason"
             variant="danger"
+            isDisabled={!isOnline}
             isLoading={isLoading}
             onPress={handleSubmit(({reason}) => onReject(reason.trim()))}
           />

@@ -118,6 +118,15 @@ test('rejection needs a reason', async () => {
   expect(listDecisions(app)).toEqual([]);
 });
 
+test('going offline while writing a reason disables the rejection', async () => {
+  const {device} = renderModeration();
+  await pressButton('Reject: Relaxed concert');
+
+  await act(async () => device.controls.setOnline(false));
+
+  expect(screen.getByRole('button', {name: 'Reject with this reason'})).toBeDisabled();
+});
+
 test('a reported review is rejected with a common reason', async () => {
   const app = renderModeration();
 
