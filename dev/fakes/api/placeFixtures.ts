@@ -65,6 +65,7 @@ export function createPlaceSummary(overrides: Partial<PlaceSummary> = {}): Place
     unmetCriteriaIds: [],
     unknownCriteriaIds: [],
     highlightCriteriaIds: [],
+    barrierCriteriaIds: [],
     ...overrides,
   };
 }

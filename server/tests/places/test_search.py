@@ -75,6 +75,14 @@ def test_item_highlights_at_most_three_met_criteria(client):
     assert item["highlightCriteriaIds"] == ["wide_entrance", "induction_loop", "captions"]
 
 
+def test_item_names_a_known_barrier_that_was_not_requested(client):
+    create_place(criteria={"wheelchair_access": "no", "captions": "yes"})
+
+    (item,) = search(client)["items"]
+
+    assert item["barrierCriteriaIds"] == ["wheelchair_access"]
+
+
 def test_match_all_hides_a_place_with_an_unknown_criterion(client):
     create_place(name="Both", criteria={"wheelchair_access": "yes", "induction_loop": "yes"})
     create_place(name="One", criteria={"wheelchair_access": "yes", "induction_loop": "unknown"})

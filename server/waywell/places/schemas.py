@@ -67,6 +67,9 @@ class PlaceSummary(PlaceOverview):
     highlight_criteria_ids: list[str] = Field(
         description="Up to three criteria that the place meets, requested or not."
     )
+    barrier_criteria_ids: list[str] = Field(
+        description="Up to three criteria whose value is no, requested or not."
+    )
 
 
 class PlacePage(Schema):

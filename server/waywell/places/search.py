@@ -96,6 +96,7 @@ def build_summaries(ranks: Sequence[Rank], requested_mask: int) -> list[PlaceSum
             unmet_criteria_ids=list_criterion_ids(requested_mask & no_mask),
             unknown_criteria_ids=list_criterion_ids(requested_mask & ~yes_mask & ~no_mask),
             highlight_criteria_ids=list_criterion_ids(yes_mask)[:HIGHLIGHT_COUNT],
+            barrier_criteria_ids=list_criterion_ids(no_mask)[:HIGHLIGHT_COUNT],
         )
         summaries.append(PlaceSummary.model_validate(card))
     return summaries

@@ -42,6 +42,18 @@ test('without requested needs a card lists what the place has, and no score', as
   expect(screen.queryByText(/needs met/)).not.toBeOnTheScreen();
 });
 
+test('without requested needs a card also names what the place lacks', async () => {
+  renderCard({highlightCriteriaIds: ['induction_loop'], barrierCriteriaIds: ['wheelchair_access']});
+
+  expect(await screen.findByText('No: wheelchair access')).toBeOnTheScreen();
+});
+
+test('a result that was stored without barrierCriteriaIds still has a card', async () => {
+  renderCard({highlightCriteriaIds: ['induction_loop'], barrierCriteriaIds: undefined});
+
+  expect(await screen.findByText('Yes: induction loop')).toBeOnTheScreen();
+});
+
 test('a card without a distance or a city names the nearby city', async () => {
   renderCard({distanceMeters: undefined, city: null, nearCity: 'Helsinki'});
 

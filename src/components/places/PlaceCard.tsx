@@ -36,6 +36,8 @@ export function PlaceCard({place, onPress, action, warning, isCompact}: PlaceCar
   const score = getMatchScore(place);
   const hasBadges = Boolean(warning || place.certified || score);
   const hasThumbnail = !(isCompact ? isNarrow : isCramped);
+  // A card on the map has room for only a few enlarged lines, and the needs matter most.
+  const hasKindAndRating = !(isCompact && isCramped);
   const hasActionAtTop = isCramped && Boolean(action);
 
   return (
@@ -61,17 +63,19 @@ export function PlaceCard({place, onPress, action, warning, isCompact}: PlaceCar
           <Text variant="strong" className={clsx(hasActionAtTop && !hasBadges && 'pr-8')}>
             {place.name}
           </Text>
-          <View className="flex-row flex-wrap items-center gap-x-2">
-            <Text variant="small" className="shrink">
-              {formatKindAndPosition(place)}
-            </Text>
-            {place.ratingAvg !== null && (
-              <View className="flex-row items-center gap-0.5">
-                <Icon name="star" size={16} color="star" />
-                <Text variant="small">{`${place.ratingAvg.toFixed(1)} (${place.ratingCount})`}</Text>
-              </View>
-            )}
-          </View>
+          {hasKindAndRating && (
+            <View className="flex-row flex-wrap items-center gap-x-2">
+              <Text variant="small" className="shrink">
+                {formatKindAndPosition(place)}
+              </Text>
+              {place.ratingAvg !== null && (
+                <View className="flex-row items-center gap-0.5">
+                  <Icon name="star" size={16} color="star" />
+                  <Text variant="small">{`${place.ratingAvg.toFixed(1)} (${place.ratingCount})`}</Text>
+                </View>
+              )}
+            </View>
+          )}
           {needLines.map(line => (
             <IconText key={line.icon} icon={line.icon} color={line.color}>
               {line.text}

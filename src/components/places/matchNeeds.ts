@@ -22,11 +22,13 @@ export function matchNeeds(
 
 /** A stored search result, judged against `neededIds` in place of the needs of its search. */
 export function rematchResult(place: PlaceSummary, neededIds: string[]): PlaceSummary {
+  // Version 0.1.0 stored results without it.
+  const {barrierCriteriaIds = []} = place;
   const createFacts = (ids: string[], value: CriterionValue) =>
     ids.map(criterionId => ({criterionId, value}));
   const facts = [
     ...createFacts([...place.metCriteriaIds, ...place.highlightCriteriaIds], 'yes'),
-    ...createFacts(place.unmetCriteriaIds, 'no'),
+    ...createFacts([...place.unmetCriteriaIds, ...barrierCriteriaIds], 'no'),
   ];
   return {...place, ...matchNeeds(facts, neededIds)};
 }

@@ -35,33 +35,36 @@ export function getMatchScore(place: CardPlace): MatchScore | null {
   return {metCount, requestedCount, tone: unmetCriteriaIds.length > 0 ? 'negative' : 'neutral'};
 }
 
-/** Names the requested needs that are not met; without any, what the place is known to have. */
-export function buildNeedLines(place: CardPlace, getLabel: (id: string) => string): NeedLine[] {
-  const {unmetCriteriaIds = [], unknownCriteriaIds = [], highlightCriteriaIds} = place;
-  const joinLabels = (ids: string[]) => ids.map(id => getLabel(id).toLowerCase()).join(', ');
-  const score = getMatchScore(place);
+const LINE_STYLES = {
+  No: {icon: 'close-circle', color: 'negative'},
+  Unknown: {icon: 'help-circle-outline', color: 'secondary'},
+  Yes: {icon: 'check', color: 'positive'},
+} as const;
 
+/** Names the requested needs that are not met; without any, what the place lacks and has. */
+export function buildNeedLines(place: CardPlace, getLabel: (id: string) => string): NeedLine[] {
+  function buildLines(answer: keyof typeof LINE_STYLES, criteriaIds: string[] = []): NeedLine[] {
+    const labels = criteriaIds.map(id => getLabel(id).toLowerCase()).join(', ');
+    return labels ? [{...LINE_STYLES[answer], text: `${answer}: ${labels}`}] : [];
+  }
+
+  const score = getMatchScore(place);
   if (score?.tone === 'positive') {
     return [{icon: 'check-circle', color: 'positive', text: 'Meets all your needs'}];
   }
-  const lines: NeedLine[] = [];
-  if (unmetCriteriaIds.length > 0) {
-    lines.push({
-      icon: 'close-circle',
-      color: 'negative',
-      text: `No: ${joinLabels(unmetCriteriaIds)}`,
-    });
+  if (score) {
+    return [
+      ...buildLines('No', place.unmetCriteriaIds),
+      ...buildLines('Unknown', place.unknownCriteriaIds),
+    ];
   }
-  if (unknownCriteriaIds.length > 0) {
-    const text = `Unknown: ${joinLabels(unknownCriteriaIds)}`;
-    lines.push({icon: 'help-circle-outline', color: 'secondary', text});
-  }
-  if (score || !highlightCriteriaIds) {
-    return lines;
-  }
-  return highlightCriteriaIds.length > 0
-    ? [{icon: 'check', color: 'positive', text: `Yes: ${joinLabels(highlightCriteriaIds)}`}]
-    : [{icon: 'help-circle-outline', color: 'secondary', text: 'No access features confirmed'}];
+  const lines = [
+    ...buildLines('No', place.barrierCriteriaIds),
+    ...buildLines('Yes', place.highlightCriteriaIds),
+  ];
+  return lines.length === 0 && place.highlightCriteriaIds
+    ? [{...LINE_STYLES.Unknown, text: 'No access features confirmed'}]
+    : lines;
 }
 
 export function getKind(place: CardPlace): string {

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {View} from 'react-native';
 
-import type {PlaceDetail, SavedItemDetail} from '@/api/generated';
+import type {CriterionValue, PlaceDetail, SavedItemDetail} from '@/api/generated';
 import {SaveButton} from '@/components/SaveButton';
 import {EventCard} from '@/components/events/EventCard';
 import {PlaceCard} from '@/components/places/PlaceCard';
@@ -21,13 +21,16 @@ const HIGHLIGHT_COUNT = 3;
 
 /** Groups the place's stored values by the member's needs, as a search result would. */
 function buildCardPlace(place: PlaceDetail, neededIds: string[]): CardPlace {
-  const confirmedIds = place.criteria
-    .filter(fact => fact.value === 'yes')
-    .map(fact => fact.criterionId);
+  const listIds = (value: CriterionValue) =>
+    place.criteria
+      .filter(fact => fact.value === value)
+      .map(fact => fact.criterionId)
+      .slice(0, HIGHLIGHT_COUNT);
   return {
     ...place,
     ...matchNeeds(place.criteria, neededIds),
-    highlightCriteriaIds: confirmedIds.slice(0, HIGHLIGHT_COUNT),
+    highlightCriteriaIds: listIds('yes'),
+    barrierCriteriaIds: listIds('no'),
   };
 }
 

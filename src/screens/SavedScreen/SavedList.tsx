@@ -45,7 +45,7 @@ export function SavedList({targetType}: {targetType: TargetType}) {
         <EmptyState
           illustration={targetType === 'place' ? 'bookmark' : 'calendar'}
           title={`No saved ${targetType}s yet`}
-          message={`Tap the bookmark on any ${targetType} to keep it here, even when you have no signal.`}
+          message={`Tap the bookmark on any ${targetType} to keep it here. It then opens even when you have no signal.`}
           action={{label: 'Start searching', onPress: startSearching}}
         />
       );
@@ -57,7 +57,16 @@ export function SavedList({targetType}: {targetType: TargetType}) {
         onRetry={query.refetch}
       />
     ) : (
-      <ListSkeleton />
+      <View className="flex-row">
+        <View className="flex-1">
+          <ListSkeleton />
+        </View>
+        {isWide && (
+          <View aria-hidden className="flex-1">
+            <ListSkeleton />
+          </View>
+        )}
+      </View>
     );
   }
 

@@ -27,12 +27,13 @@
         {% if place.rating_count %} · {{ rating(place.rating_avg, place.rating_count) }}{% endif %}
         {% if place.address %} · {{ place.address }}{% endif %}
       </p>
+      {% set unmet_ids = place.unmet_criteria_ids if need_count else place.barrier_criteria_ids %}
+      {{ need_line("negative", "close-circle", "No: " ~ unmet_ids|format_needs) if unmet_ids }}
       {% if not need_count and place.highlight_criteria_ids %}
         {{ need_line("positive", "check-circle", "Yes: " ~ place.highlight_criteria_ids|format_needs) }}
       {% elif need_count and met_count == need_count %}
         {{ need_line("positive", "check-circle", "Meets all your needs") }}
       {% endif %}
-      {{ need_line("negative", "close-circle", "No: " ~ place.unmet_criteria_ids|format_needs) if place.unmet_criteria_ids }}
       {{ need_line("neutral", "help-circle-outline", "Unknown: " ~ place.unknown_criteria_ids|format_needs) if place.unknown_criteria_ids }}
     </div>
     {% if place.thumbnail_url %}
