@@ -76,6 +76,7 @@ def test_qualified_period_makes_no_claim(expression):
         "Mo 10:00-16:00/01:30",
         'Mo-Fr 08:00-16:00 || "on appointment"',
         "Mo-Fr 08:00-16:00; SH off",
+        "Mo-Su 11:00-24:00; Sa-Su 00:00-02:00",
         "08:00-sunset",
         "Jun-Aug 10:00-18:00",
         "2020 Mo-Su 10:00-18:00",

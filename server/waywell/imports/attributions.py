@@ -1,5 +1,6 @@
 """The credit that each source's licence requires on a place's page."""
 
+import re
 from collections import defaultdict
 from collections.abc import Collection
 from dataclasses import dataclass
@@ -11,6 +12,8 @@ from waywell.imports.models import SourceRecord
 from waywell.places.models import FactSource
 
 SPREADSHEET_NAMESPACE_PREFIX = "spreadsheet:"
+# A dataset is named after its file by default.
+FILE_EXTENSION = re.compile(r"\.(csv|tsv|txt|xlsx)$", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
@@ -42,7 +45,8 @@ def build_namespace(source: FactSource, dataset_name: str) -> str:
 
 def build_attribution(source: FactSource, namespace: str) -> Attribution:
     if source == FactSource.SPREADSHEET:
-        return Attribution(source, namespace.removeprefix(SPREADSHEET_NAMESPACE_PREFIX), None)
+        dataset_name = namespace.removeprefix(SPREADSHEET_NAMESPACE_PREFIX)
+        return Attribution(source, FILE_EXTENSION.sub("", dataset_name), None)
     return OPEN_DATA_ATTRIBUTIONS[source]
 
 

@@ -20,6 +20,7 @@ UNRELIABLE_SYNTAX = re.compile(
     :\d\d\s*\+                      # an open end, read as midnight
     | :\d\d\s*/                     # repeated times, read as one range
     | \|\|                          # a fallback, dropped on days that have another rule
+    | 24:00\s*;[^;]*\s00:00-0\d:\d\d\s*(;|$)  # hours after midnight, which replace the day's
     | \bSH\b                        # school holidays, for which it has no calendar
     | sunrise|sunset|dawn|dusk      # solar times, on which version 2.1.4 can panic
     """,

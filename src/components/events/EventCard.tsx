@@ -17,22 +17,12 @@ import {
   formatVenueName,
   hasEventEnded,
 } from './eventText';
-
-const MAX_SUMMARY_LENGTH = 90;
+import {summarizeNotes} from './summarizeNotes';
 
 interface EventCardProps {
   event: EventSummary;
   /** Leaves out the photo and the vertical padding of a full list row. */
   isCompact?: boolean;
-}
-
-/** Cuts at a word boundary, whatever the text size. The event's page has the full notes. */
-function summarizeNotes(notes: string): string {
-  const text = notes.replace(/\s+/g, ' ');
-  if (text.length <= MAX_SUMMARY_LENGTH) {
-    return text;
-  }
-  return `${text.slice(0, MAX_SUMMARY_LENGTH).replace(/[,.;:]? \S*$/, '')}…`;
 }
 
 function EventCardView({event, isCompact = false}: EventCardProps) {

@@ -19,14 +19,23 @@ import {WriteReviewButton} from './WriteReviewButton';
 
 const PREVIEW_COUNT = 3;
 
+interface ReviewsPreviewProps {
+  target: NamedTarget;
+  page: ReviewPage;
+  isReadOnly?: boolean;
+}
+
 /** The summary, the member's own review and the newest others. */
-export function ReviewsPreview({target, page}: {target: NamedTarget; page: ReviewPage}) {
+export function ReviewsPreview({target, page, isReadOnly}: ReviewsPreviewProps) {
   const navigation = useNavigation();
   const {userId} = useSession();
   const {data: ownReview} = useQuery(createOwnReviewQuery(useApiClient(), userId, target));
   const otherReviews = page.items.filter(review => review.id !== ownReview?.id);
   const reviews = [...(ownReview ? [ownReview] : []), ...otherReviews.slice(0, PREVIEW_COUNT)];
 
+  if (reviews.length === 0 && isReadOnly) {
+    return <Text color="secondary">There are no reviews.</Text>;
+  }
   if (reviews.length === 0) {
     return (
       <View className="items-center gap-1 rounded-xl bg-muted p-5">

@@ -11,15 +11,20 @@ import {SectionHeader} from '../SectionHeader';
 import {Skeleton} from '../Skeleton';
 import {ReviewsPreview} from './ReviewsPreview';
 
+interface ReviewsSectionProps extends NamedTarget {
+  /** Invites no first review, as for a place that has closed. */
+  isReadOnly?: boolean;
+}
+
 /** A section of a place's or an event's page, with the screen gutter. */
-export function ReviewsSection(target: NamedTarget) {
+export function ReviewsSection({isReadOnly, ...target}: ReviewsSectionProps) {
   const isOnline = useIsOnline();
   const {data, isError, refetch} = useInfiniteQuery(createReviewsQuery(useApiClient(), target));
   const firstPage = data?.pages[0];
 
   function renderContent() {
     if (firstPage) {
-      return <ReviewsPreview target={target} page={firstPage} />;
+      return <ReviewsPreview target={target} page={firstPage} isReadOnly={isReadOnly} />;
     }
     if (!isOnline) {
       return (

@@ -74,7 +74,12 @@ export function PlacePage({place, distanceMeters, banner}: PlacePageProps) {
             <SectionBand />
           </>
         )}
-        <ReviewsSection targetType="place" targetId={place.id} targetName={place.name} />
+        <ReviewsSection
+          targetType="place"
+          targetId={place.id}
+          targetName={place.name}
+          isReadOnly={isClosed}
+        />
       </TwoPaneContent>
       <PhotoSheet
         {...photoSheet}
