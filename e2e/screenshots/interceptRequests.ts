@@ -42,6 +42,7 @@ export async function interceptRequests(page: Page, capture: Capture): Promise<v
     await rewriteResponses(page, NAMED_DATA_PATTERN, lengthenNames);
   } else if (requestPattern && state === 'empty') {
     await rewriteResponses(page, requestPattern, clearLists);
+    await rewriteResponses(page, /\/api\/moderation\/counts/, (key, value) => (key ? 0 : value));
   } else if (requestPattern && state === 'failed') {
     await page.route(requestPattern, route => route.abort());
   } else if (requestPattern && state === 'loading') {

@@ -21,6 +21,16 @@ export async function typeAddress(page: Page, address: string, cityName: string)
   await page.getByRole('textbox', {name: 'Address'}).fill(address);
 }
 
+/** Moves the open calendar forward to the month of `date`. */
+export async function findCalendarDay(page: Page, date: dayjs.Dayjs): Promise<Locator> {
+  await getButton(page, 'Next month').waitFor();
+  const dayButton = getButton(page, date.format('dddd D MMMM YYYY'));
+  while (!(await dayButton.isVisible())) {
+    await getButton(page, 'Next month').click();
+  }
+  return dayButton;
+}
+
 export async function enterSchedule(
   page: Page,
   date: dayjs.Dayjs,
@@ -28,12 +38,7 @@ export async function enterSchedule(
   endTime: string,
 ) {
   await getButton(page, /^Start date/).click();
-  await getButton(page, 'Next month').waitFor();
-  const dayButton = getButton(page, date.format('dddd D MMMM YYYY'));
-  while (!(await dayButton.isVisible())) {
-    await getButton(page, 'Next month').click();
-  }
-  await chooseInSheet(page, dayButton);
+  await chooseInSheet(page, await findCalendarDay(page, date));
   await page.getByRole('textbox', {name: 'Start time'}).fill(startTime);
   await page.getByRole('textbox', {name: 'End time'}).fill(endTime);
 }

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import {PROJECT_DIRECTORY} from '../../dev/runner/stackSettings';
 import {createMember} from '../support/accounts';
-import {enterSchedule, typeAddress} from '../support/eventForm';
+import {enterSchedule, findCalendarDay, typeAddress} from '../support/eventForm';
 import {type Walk, fillField, pressControl} from './walk';
 
 const FESTIVAL_NAME = /^Harbour Lights Festival/;
@@ -26,9 +26,9 @@ async function addPhoto(page: Page): Promise<void> {
 }
 
 async function selectDateRange(page: Page): Promise<void> {
-  await pressControl(page, 'Next month');
-  await pressControl(page, /^\w+day 9 /);
-  await pressControl(page, /^\w+day 20 /);
+  for (const dayCount of [4, 18]) {
+    await (await findCalendarDay(page, dayjs().add(dayCount, 'day'))).click();
+  }
 }
 
 /** The virtualised list renders a row only once it is near the viewport. */

@@ -32,6 +32,11 @@ export const PLACE_WALKS: Walk[] = [
     ],
   },
   {
+    name: 'partly matching place',
+    roles: ['member'],
+    steps: [{control: 'Eat and drink'}, {screen: 'place-partial', control: /^Harbour Kitchen, /}],
+  },
+  {
     name: 'expanded place',
     roles: ['visitor'],
     steps: [

@@ -49,6 +49,7 @@ export function Button({
   const colors = useColors();
   const {className: variantClassName, color} = VARIANTS[variant];
   const isLarge = size === 'large';
+  const isLink = variant === 'text' && !isLarge;
   const {isNarrow} = useLayout();
   const isInRow = useContext(IsInButtonRowContext);
   const hasRoomForIcon = !isLoading && !(isLarge && isNarrow);
@@ -76,7 +77,7 @@ export function Button({
       <Text
         variant={isLarge ? 'action' : 'smallLabel'}
         color={color}
-        className="shrink text-center">
+        className={clsx('shrink', !isLink && 'text-center')}>
         {label}
       </Text>
     </Pressable>

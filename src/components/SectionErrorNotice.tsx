@@ -14,7 +14,7 @@ export function SectionErrorNotice({message, onRetry}: SectionErrorNoticeProps) 
     <Notice
       tone="neutral"
       icon="cloud-off-outline"
-      message={isOnline ? message : 'You are offline. This will load when you are back online.'}
+      message={isOnline ? message : `${message} You are offline.`}
       action={isOnline ? {label: 'Try again', onPress: () => onRetry()} : undefined}
       className="mx-5"
     />

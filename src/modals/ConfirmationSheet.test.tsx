@@ -1,4 +1,4 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {useState} from 'react';
 
 import {Button} from '@/components/Button';
@@ -16,6 +16,7 @@ function DeleteButton() {
         title="Delete this review?"
         message="It cannot be restored."
         confirmLabel="Delete"
+        requiresConnection
         onConfirm={() => setIsOpen(false)}
         onCancel={() => setIsOpen(false)}
       />
@@ -42,4 +43,13 @@ test('closing a sheet returns screen-reader focus to the control that opened it'
   await waitFor(() =>
     expect(device.calls.focusedElements.at(-1)?.props.accessibilityLabel).toBe('Delete review'),
   );
+});
+
+test('offline, a sheet that requires a connection cannot be confirmed', async () => {
+  const {device} = renderComponent(<DeleteButton />);
+  await userEvent.press(screen.getByRole('button', {name: 'Delete review'}));
+
+  await act(async () => device.controls.setOnline(false));
+
+  expect(screen.getByRole('button', {name: 'Delete'})).toBeDisabled();
 });

@@ -1,7 +1,9 @@
 import {Button} from '@/components/Button';
 import {ButtonRow} from '@/components/ButtonRow';
 import {Notice} from '@/components/Notice';
+import {OfflineBanner} from '@/components/OfflineBanner';
 import {Text} from '@/components/Text';
+import {useIsOnline} from '@/hooks/useIsOnline';
 
 import {BottomSheet} from './BottomSheet';
 
@@ -13,6 +15,8 @@ interface ConfirmationSheetProps {
   cancelLabel?: string;
   isDestructive?: boolean;
   isLoading?: boolean;
+  /** Offline, the sheet says so and cannot be confirmed. */
+  requiresConnection?: boolean;
   /** Why the confirmed action failed. */
   errorMessage?: string | null;
   onConfirm: () => void;
@@ -27,10 +31,12 @@ export function ConfirmationSheet({
   cancelLabel = 'Cancel',
   isDestructive,
   isLoading,
+  requiresConnection = false,
   errorMessage,
   onConfirm,
   onCancel,
 }: ConfirmationSheetProps) {
+  const isOnline = useIsOnline();
   return (
     <BottomSheet
       isOpen={isOpen}
@@ -42,11 +48,13 @@ export function ConfirmationSheet({
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
+            isDisabled={requiresConnection && !isOnline}
             isLoading={isLoading}
             onPress={onConfirm}
           />
         </ButtonRow>
       }>
+      {requiresConnection && <OfflineBanner className="mb-4" />}
       <Text>{message}</Text>
       {errorMessage && <Notice tone="negative" message={errorMessage} className="mt-4" />}
     </BottomSheet>

@@ -13,6 +13,7 @@ import {ConfirmationSheet} from '@/modals/ConfirmationSheet';
 
 import {DecisionButtons} from '../moderation/DecisionButtons';
 import {useDecision} from '../moderation/useDecision';
+import {VALUE_BADGES} from '../needs/ValueBadge';
 import {PositionSheet} from './PositionSheet';
 import {getCorrectionTopic} from './correctionText';
 
@@ -21,6 +22,20 @@ const COMMON_REASONS: Record<CorrectionKind, string[]> = {
   closure: ['The place is still open', 'Only closed for a while'],
   new_place: ['Already listed', 'We could not find it', 'Not open to the public'],
 };
+
+function formatCertifiedWarning({
+  placeName,
+  criterionLabel,
+  currentValue,
+  value,
+}: PendingCorrection): string {
+  const warning = `Waywell vouches for what it says about ${placeName}, so check this yourself before you approve.`;
+  if (!value || !currentValue) {
+    return warning;
+  }
+  const [currentLabel, newLabel] = [VALUE_BADGES[currentValue].label, VALUE_BADGES[value].label];
+  return `${warning}\n\n${criterionLabel} would change to ${newLabel}. Until you decide, people still see ${currentLabel}.`;
+}
 
 /** Approve first asks for a new place's position, or warns that the place is certified. */
 export function CorrectionDecision({correction}: {correction: PendingCorrection}) {
@@ -67,8 +82,9 @@ export function CorrectionDecision({correction}: {correction: PendingCorrection}
         <ConfirmationSheet
           {...sheetProps}
           title="This place is certified"
-          message={`Waywell vouches for what it says about ${correction.placeName}. Approve only if you have checked this yourself.`}
+          message={formatCertifiedWarning(correction)}
           confirmLabel="Approve"
+          requiresConnection
           errorMessage={decision.isError ? getErrorMessage(decision.error) : null}
           onConfirm={() => approveFromSheet({isCertifiedConfirmed: true})}
         />

@@ -10,13 +10,13 @@ import {
 
 import {MY_CORRECTIONS_KEY} from '@/api/correctionQueries';
 import {useIsOnline} from '@/hooks/useIsOnline';
-import {useToast} from '@/hooks/useToast';
 import {LeaveDraftGuard} from '@/modals/LeaveDraftGuard';
 
 import {Button} from '../Button';
 import {Screen} from '../Screen';
 import {ScrollContent} from '../ScrollContent';
 import {SentForReview} from '../SentForReview';
+import {InvalidFieldsSummary} from '../form/InvalidFieldsSummary';
 import {SubmitError} from '../form/SubmitError';
 
 interface SuggestionFormProps<Values extends FieldValues> {
@@ -26,12 +26,12 @@ interface SuggestionFormProps<Values extends FieldValues> {
   children: ReactNode;
 }
 
-/** For a toast, since an invalid field can be off screen. */
-function summarizeErrors(errors: FieldErrors): string {
+function summarizeErrors(errors: FieldErrors): string | null {
   const messages = Object.values(errors).map(error => error?.message);
-  return messages.length === 1
-    ? String(messages[0])
-    : `Check the ${messages.length} marked answers.`;
+  if (messages.length > 1) {
+    return `Check the ${messages.length} marked answers.`;
+  }
+  return messages.length === 1 ? String(messages[0]) : null;
 }
 
 /** The screen around any suggestion's fields: sending, failure, offline and the thank-you. */
@@ -44,8 +44,7 @@ export function SuggestionForm<Values extends FieldValues>({
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
-  const showToast = useToast();
-  const {isDirty} = form.formState;
+  const {errors, isDirty} = form.formState;
   const submission = useMutation({
     mutationFn: onSend,
     onSuccess: () => {
@@ -71,14 +70,12 @@ export function SuggestionForm<Values extends FieldValues>({
       footer={
         <>
           <SubmitError error={submission.error} />
+          <InvalidFieldsSummary message={summarizeErrors(errors)} />
           <Button
             label="Send for review"
             isDisabled={!isOnline}
             isLoading={submission.isPending}
-            onPress={form.handleSubmit(
-              values => submission.mutate(values),
-              errors => showToast(`Not sent. ${summarizeErrors(errors)}`),
-            )}
+            onPress={form.handleSubmit(values => submission.mutate(values))}
           />
         </>
       }>

@@ -1,10 +1,12 @@
 import {useState} from 'react';
 
 import type {CitySummary} from '@/api/generated';
+import {useIsOnline} from '@/hooks/useIsOnline';
 import {BottomSheet} from '@/modals/BottomSheet';
 
+import {Notice} from '../Notice';
 import {Text} from '../Text';
-import {CitySearch} from '../cities/CitySearch';
+import {CitySearch, OFFLINE_CITY_MESSAGE} from '../cities/CitySearch';
 import {Field} from './Field';
 import {PickerButton} from './PickerButton';
 
@@ -17,6 +19,7 @@ interface CityPickerProps {
 }
 
 export function CityPicker({label, placeholder, value, error, onChange}: CityPickerProps) {
+  const isOnline = useIsOnline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <Field label={label} error={error}>
@@ -38,10 +41,14 @@ export function CityPicker({label, placeholder, value, error, onChange}: CityPic
             onChange(city);
             setIsSheetOpen(false);
           }}>
-          <Text color="secondary">
-            Type the first letters, then choose from the list. For a village, choose the nearest
-            town.
-          </Text>
+          {isOnline ? (
+            <Text color="secondary">
+              Type the first letters, then choose from the list. For a village, choose the nearest
+              town.
+            </Text>
+          ) : (
+            <Notice tone="warning" icon="cloud-off-outline" message={OFFLINE_CITY_MESSAGE} />
+          )}
         </CitySearch>
       </BottomSheet>
     </Field>

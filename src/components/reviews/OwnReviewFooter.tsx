@@ -66,6 +66,7 @@ export function OwnReviewFooter({review}: {review: ReviewDetail & Partial<MyRevi
             : 'Its text and ratings will be removed for everyone. This cannot be undone.'
         }
         confirmLabel="Delete review"
+        requiresConnection
         isDestructive
         isLoading={deletion.isPending}
         onConfirm={() => deletion.mutate()}

@@ -47,6 +47,7 @@ export function ReportReviewButton({reviewId, authorName}: ReportReviewButtonPro
         title="Report this review?"
         message="Report a review that is abusive, misleading or off topic. It stays visible until a moderator has checked it, and its author is not told who reported it."
         confirmLabel="Report"
+        requiresConnection
         onConfirm={sendReport}
         onCancel={() => setIsOpen(false)}
       />

@@ -56,7 +56,12 @@ export function DateRangeSheet({isOpen, range, onApply, onClose}: DateRangeSheet
       }>
       {isCramped && (
         <View className="mb-4">
-          <ChipGroup label="Dates" options={RANGE_PRESETS} value={range} onChange={onApply} />
+          <ChipGroup
+            label="Dates"
+            options={RANGE_PRESETS}
+            value={from ? null : range}
+            onChange={onApply}
+          />
         </View>
       )}
       <Text color="secondary" className="mb-2">

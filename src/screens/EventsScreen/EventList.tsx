@@ -12,6 +12,7 @@ import {EventCard} from '@/components/events/EventCard';
 import {useOpenProposalForm} from '@/components/events/useOpenProposalForm';
 import type {Coordinates} from '@/device';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {useIsOnline} from '@/hooks/useIsOnline';
 import {formatCount} from '@/utils/format';
 import {getToday} from '@/utils/wallTime';
 
@@ -33,6 +34,7 @@ export function EventList({
   onChooseCity,
   header,
 }: EventListProps) {
+  const isOnline = useIsOnline();
   const openProposalForm = useOpenProposalForm();
   const query = useInfiniteQuery(
     createEventListQuery(useApiClient(), {lat, lon, ...resolveRange(range, getToday())}),
@@ -84,7 +86,12 @@ export function EventList({
       errorTitle="Events didn’t load"
       emptyState={
         <EmptyState illustration="calendar" {...emptyStateProps}>
-          <Button label="Propose an event" variant="secondary" onPress={() => openProposalForm()} />
+          <Button
+            label="Propose an event"
+            variant="secondary"
+            isDisabled={!isOnline}
+            onPress={() => openProposalForm()}
+          />
         </EmptyState>
       }
     />

@@ -8,9 +8,11 @@ import {EventCard} from '@/components/events/EventCard';
 import {getProposalAction} from '@/components/events/getProposalAction';
 import {useOpenProposalForm} from '@/components/events/useOpenProposalForm';
 import {DecisionStatusBadge} from '@/components/moderation/DecisionStatusBadge';
+import {useIsOnline} from '@/hooks/useIsOnline';
 
 export function MyEventRow({event}: {event: EventDetail}) {
   const openProposalForm = useOpenProposalForm();
+  const isOnline = useIsOnline();
   const action = getProposalAction(event);
 
   return (
@@ -37,6 +39,7 @@ export function MyEventRow({event}: {event: EventDetail}) {
           icon={action.icon}
           variant="secondary"
           size="compact"
+          isDisabled={!isOnline}
           onPress={() => openProposalForm(action.params)}
           className="mx-5 mb-2 self-start"
         />

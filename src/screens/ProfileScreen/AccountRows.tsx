@@ -6,6 +6,7 @@ import {getErrorMessage} from '@/api/errors';
 import {deleteAccount} from '@/api/generated';
 import {MenuRow} from '@/components/MenuRow';
 import {SectionBand} from '@/components/SectionBand';
+import {useIsOnline} from '@/hooks/useIsOnline';
 import {useToast} from '@/hooks/useToast';
 import {ConfirmationSheet} from '@/modals/ConfirmationSheet';
 import {useRequireOnline} from '@/offline/useRequireOnline';
@@ -15,6 +16,7 @@ export function AccountRows() {
   const client = useApiClient();
   const session = useSessionActions();
   const showToast = useToast();
+  const isOnline = useIsOnline();
   const requireOnline = useRequireOnline();
   const [openSheet, setOpenSheet] = useState<'signOut' | 'deletion' | null>(null);
 
@@ -49,7 +51,7 @@ export function AccountRows() {
       <ConfirmationSheet
         isOpen={openSheet === 'signOut'}
         title="Sign out?"
-        message="This device will forget your needs, saved items and recent searches. Needs and saved items come back when you sign in."
+        message={`This device will forget your needs, saved items and recent searches. ${isOnline ? 'Needs and saved items come back when you sign in.' : 'You are offline, so you can’t sign in again to get them back yet.'}`}
         confirmLabel="Sign out"
         isLoading={signOut.isPending}
         errorMessage={signOut.error && getErrorMessage(signOut.error)}
@@ -61,6 +63,7 @@ export function AccountRows() {
         title="Delete your account?"
         message="This cannot be undone. We will erase your e-mail address, name, needs and saved items. Your reviews, events and suggestions stay, without your name."
         confirmLabel="Delete account"
+        requiresConnection
         isDestructive
         isLoading={deletion.isPending}
         errorMessage={deletion.error && getErrorMessage(deletion.error)}

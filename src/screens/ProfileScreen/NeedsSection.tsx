@@ -29,7 +29,7 @@ export function NeedsSection() {
           <NeedTags criteriaIds={criteriaIds} />
         ) : (
           <Text color="secondary">
-            Tell us what you need, visible or not, and the places that have it come first.
+            Tell us what you need, visible or not, and see which places have it.
           </Text>
         )}
       </View>

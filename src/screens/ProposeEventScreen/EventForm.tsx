@@ -5,6 +5,7 @@ import {Button} from '@/components/Button';
 import {Screen} from '@/components/Screen';
 import {ScrollContent} from '@/components/ScrollContent';
 import {SentForReview} from '@/components/SentForReview';
+import {InvalidFieldsSummary} from '@/components/form/InvalidFieldsSummary';
 import {SubmitError} from '@/components/form/SubmitError';
 import {useIsOnline} from '@/hooks/useIsOnline';
 import {LeaveDraftGuard} from '@/modals/LeaveDraftGuard';
@@ -24,7 +25,10 @@ export function EventForm({title, initialValues, editEventId}: EventFormProps) {
   const isOnline = useIsOnline();
   const form = useForm({defaultValues: initialValues});
   const {isDirty} = form.formState;
-  const {submitForm, isSending, isSent, formError} = useEventSubmission(form, editEventId);
+  const {submitForm, errorSummary, isSending, isSent, formError} = useEventSubmission(
+    form,
+    editEventId,
+  );
 
   if (isSent) {
     return (
@@ -43,6 +47,7 @@ export function EventForm({title, initialValues, editEventId}: EventFormProps) {
       footer={
         <>
           <SubmitError error={formError} />
+          <InvalidFieldsSummary message={errorSummary} />
           <Button
             label="Send for review"
             isDisabled={!isOnline}

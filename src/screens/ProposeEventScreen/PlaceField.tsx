@@ -10,6 +10,7 @@ import {Field} from '@/components/form/Field';
 import {PickerButton} from '@/components/form/PickerButton';
 import type {Coordinates} from '@/device';
 import {useDebouncedValue} from '@/hooks/useDebouncedValue';
+import {useIsOnline} from '@/hooks/useIsOnline';
 import {BottomSheet} from '@/modals/BottomSheet';
 
 import {PlaceMatches} from './PlaceMatches';
@@ -22,6 +23,7 @@ interface PlaceFieldProps {
 }
 
 export function PlaceField({centre, onTypeAddress}: PlaceFieldProps) {
+  const isOnline = useIsOnline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [text, setText] = useState('');
   const searchText = useDebouncedValue(text.trim());
@@ -61,12 +63,20 @@ export function PlaceField({centre, onTypeAddress}: PlaceFieldProps) {
           ) : (
             <Notice message="Choose a city under “Search near” first." />
           )}
-          {centre && searchText === '' && (
+          {!isOnline && (
+            <Notice
+              tone="warning"
+              icon="cloud-off-outline"
+              message="You are offline. Finding a place needs a connection."
+              isAnnounced
+            />
+          )}
+          {centre && isOnline && searchText === '' && (
             <Text color="secondary">
               Choose a listed place, and people can check its accessibility from your event.
             </Text>
           )}
-          {centre && searchText !== '' && (
+          {centre && isOnline && searchText !== '' && (
             <PlaceMatches
               centre={centre}
               searchText={searchText}

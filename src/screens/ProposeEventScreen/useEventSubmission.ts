@@ -1,12 +1,11 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useState} from 'react';
-import type {UseFormReturn} from 'react-hook-form';
+import type {FieldErrors, UseFormReturn} from 'react-hook-form';
 
 import {useApiClient} from '@/api/apiClient';
 import {getErrorBody} from '@/api/errors';
 import {EVENTS_KEY} from '@/api/eventQueries';
 import {proposeEvent, updateEvent} from '@/api/generated';
-import {useToast} from '@/hooks/useToast';
 
 import {type EventFormValues, FORM_FIELDS, convertToContent} from './formValues';
 
@@ -23,19 +22,17 @@ function findInvalidFields(error: unknown) {
   });
 }
 
+function summarizeErrors(errors: FieldErrors): string | null {
+  const [firstField, ...otherFields] = FORM_FIELDS.filter(({name}) => name in errors);
+  const suffix = otherFields.length > 0 ? ` and ${otherFields.length} more` : '';
+  return firstField ? `Check “${firstField.label}”${suffix}.` : null;
+}
+
 /** Validates and sends the form. Every attempt has the same key, so retries create one event. */
 export function useEventSubmission(form: UseFormReturn<EventFormValues>, editEventId?: string) {
   const client = useApiClient();
   const queryClient = useQueryClient();
-  const showToast = useToast();
   const [submissionKey] = useState(createSubmissionKey);
-
-  // The first invalid field can be off screen.
-  function reportInvalidFields(fields: {label: string}[]) {
-    const [firstLabel, ...otherLabels] = fields.map(({label}) => label);
-    const suffix = otherLabels.length > 0 ? ` and ${otherLabels.length} more` : '';
-    showToast(`Not sent. Check “${firstLabel}”${suffix}.`);
-  }
 
   const mutation = useMutation({
     mutationFn: (values: EventFormValues) => {
@@ -48,20 +45,16 @@ export function useEventSubmission(form: UseFormReturn<EventFormValues>, editEve
       void queryClient.invalidateQueries({queryKey: EVENTS_KEY});
     },
     onError: error => {
-      const fields = findInvalidFields(error);
-      fields.forEach(({name, message}) => form.setError(name, {message}, {shouldFocus: true}));
-      if (fields.length > 0) {
-        reportInvalidFields(fields);
-      }
+      findInvalidFields(error).forEach(({name, message}) =>
+        form.setError(name, {message}, {shouldFocus: true}),
+      );
     },
   });
 
   const {error} = mutation;
   return {
-    submitForm: form.handleSubmit(
-      values => mutation.mutate(values),
-      errors => reportInvalidFields(FORM_FIELDS.filter(({name}) => name in errors)),
-    ),
+    submitForm: form.handleSubmit(values => mutation.mutate(values)),
+    errorSummary: summarizeErrors(form.formState.errors),
     isSending: mutation.isPending,
     isSent: mutation.isSuccess,
     /** A failure that belongs to no field. */

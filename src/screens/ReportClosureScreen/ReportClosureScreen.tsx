@@ -15,7 +15,7 @@ export function ReportClosureScreen({route}: RootScreenProps<'ReportClosure'>) {
 
   return (
     <SuggestionForm
-      title="Report closed"
+      title="Report closure"
       form={form}
       onSend={({note}) => reportClosure({client, body: {placeId, note}})}>
       <FormSection title={`Has ${placeName} closed for good?`}>

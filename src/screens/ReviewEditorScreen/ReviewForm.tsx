@@ -5,13 +5,13 @@ import {getErrorStatus} from '@/api/errors';
 import type {MyReview, ReviewContent} from '@/api/generated';
 import type {NamedTarget} from '@/api/targets';
 import {Button} from '@/components/Button';
-import {IconText} from '@/components/IconText';
 import {Notice} from '@/components/Notice';
 import {Screen} from '@/components/Screen';
 import {ScrollContent} from '@/components/ScrollContent';
 import {SectionBand} from '@/components/SectionBand';
 import {Text} from '@/components/Text';
 import {Field} from '@/components/form/Field';
+import {InvalidFieldsSummary} from '@/components/form/InvalidFieldsSummary';
 import {SubmitError} from '@/components/form/SubmitError';
 import {TextField} from '@/components/form/TextField';
 import {NeedsChecklist} from '@/components/needs/NeedsChecklist';
@@ -64,11 +64,9 @@ export function ReviewForm({target, existingReview}: ReviewFormProps) {
             <SubmitError error={save.error} />
           )}
           {/* A rating cannot take keyboard focus, so its own error may be out of sight. */}
-          {(errors.rating || errors.accessRating) && (
-            <IconText icon="arrow-up" color="negative">
-              Choose both ratings.
-            </IconText>
-          )}
+          <InvalidFieldsSummary
+            message={errors.rating || errors.accessRating ? 'Choose both ratings.' : null}
+          />
           <Button
             label="Save review"
             isDisabled={!isOnline}
@@ -115,12 +113,17 @@ export function ReviewForm({target, existingReview}: ReviewFormProps) {
         <View className="px-5 pt-6">
           <Field
             label="What did you experience? (optional)"
-            hint="Tick what you found there. Everyone can see this on your review, so we never fill it in from your needs.">
+            hint="Tick only what was there and worked. This is part of your review, so we never fill it in from your needs.">
             <Controller
               control={control}
               name="criteriaExperienced"
               render={({field}) => (
-                <NeedsChecklist selectedIds={field.value} onChange={field.onChange} isCompact />
+                <NeedsChecklist
+                  selectedIds={field.value}
+                  onChange={field.onChange}
+                  hasDescriptions
+                  isCompact
+                />
               )}
             />
           </Field>

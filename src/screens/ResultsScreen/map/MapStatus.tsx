@@ -2,6 +2,7 @@ import {View} from 'react-native';
 
 import {Button} from '@/components/Button';
 import {Text} from '@/components/Text';
+import {useIsOnline} from '@/hooks/useIsOnline';
 import {useLayout} from '@/hooks/useLayout';
 import {shadows} from '@/theme/tokens';
 
@@ -9,23 +10,36 @@ import {PAGE_SIZE, type PlaceSearchState} from '../usePlaceSearch';
 
 interface MapStatusProps {
   search: PlaceSearchState;
+  hasCard: boolean;
   /** Defined once the user has moved the map. */
   onSearchArea?: () => void;
 }
 
-export function MapStatus({search, onSearchArea}: MapStatusProps) {
+export function MapStatus({search, hasCard, onSearchArea}: MapStatusProps) {
   const {query} = search;
   const {isCramped} = useLayout();
-  const limitMessage = `${isCramped ? 'Best' : 'Showing the best'} ${PAGE_SIZE} places`;
+  const isOnline = useIsOnline();
   const isSearching = query.isLoading || query.isPlaceholderData;
-  const firstPage = isSearching ? undefined : query.data?.pages[0];
 
+  function getStatusMessage(): string | null {
+    if (isSearching) {
+      return 'Searching…';
+    }
+    // With large text, a card takes the room of the offline banner.
+    if (isCramped && hasCard && (!isOnline || query.isRefetchError)) {
+      return 'Saved data';
+    }
+    const hasMorePlaces = Boolean(query.data?.pages[0]?.nextCursor);
+    return hasMorePlaces ? `${isCramped ? 'Best' : 'Showing the best'} ${PAGE_SIZE} places` : null;
+  }
+
+  const statusMessage = getStatusMessage();
   return (
     <View className="absolute inset-x-4 top-0" style={{pointerEvents: 'box-none'}}>
-      {(isSearching || Boolean(firstPage?.nextCursor)) && (
+      {statusMessage && (
         <View className="pointer-events-none mt-3 self-center rounded-2xl bg-inverse px-3.5 py-1.5">
           <Text variant="smallLabel" color="onInverse" className="text-center">
-            {isSearching ? 'Searching…' : limitMessage}
+            {statusMessage}
           </Text>
         </View>
       )}

@@ -84,7 +84,11 @@ export function PreviewCarousel({
           <View
             className="rounded-xl border border-divider bg-raised"
             style={{boxShadow: shadows.floating}}>
-            <ScrollView bounces={false} nestedScrollEnabled style={{maxHeight: mapSize.height / 2}}>
+            <ScrollView
+              bounces={false}
+              nestedScrollEnabled
+              persistentScrollbar
+              style={{maxHeight: mapSize.height / 2}}>
               <PlaceCard
                 place={hasDistances ? item : {...item, distanceMeters: undefined}}
                 isCompact

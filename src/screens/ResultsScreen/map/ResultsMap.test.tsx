@@ -1,4 +1,4 @@
-import {fireEvent, screen, userEvent, waitFor, within} from '@testing-library/react-native';
+import {act, fireEvent, screen, userEvent, waitFor, within} from '@testing-library/react-native';
 
 import {createPlaceSummary} from '../../../../dev/fakes/api/placeFixtures';
 import {createPlaceSearchHandler} from '../../../../dev/fakes/api/searchHandlers';
@@ -92,4 +92,13 @@ test('offline with nothing stored, the map leads to the recent searches', async 
   await pressButton('Recent searches');
 
   expect(await screen.findByRole('heading', {name: 'No recent searches'})).toBeOnTheScreen();
+});
+
+test('with large text and a card open, an offline map says that its data is saved', async () => {
+  const {device} = await openMap({device: createFakeDevice({fontScale: 2})});
+  await userEvent.press(getMap().getByRole('button', {name: 'The Linden Café'}));
+
+  await act(async () => device.controls.setOnline(false));
+
+  expect(screen.getByText('Saved data')).toBeOnTheScreen();
 });

@@ -65,6 +65,7 @@ export function ResultsMap({
       />
       <MapStatus
         search={search}
+        hasCard={selectedIndex >= 0}
         onSearchArea={
           camera.hasMoved ? () => search.setArea(getRegionArea(camera.region)) : undefined
         }
