@@ -45,6 +45,11 @@ def test_card_names_unmet_and_unknown_needs(client, paris):
     assert "Unknown: induction loop" in text
 
 
+def test_card_names_a_known_barrier_without_chosen_needs(client, paris):
+    create_place(**PARIS, criteria={"wheelchair_access": "no", "captions": "yes"})
+    assert "No: wheelchair access" in client.get("/web?city=paris").text
+
+
 def test_empty_form_controls_count_as_absent(client, paris):
     create_place(**PARIS)
     assert len(list_place_ids(client.get("/web?q=&city=Paris&category=&radius=5"))) == 1
