@@ -86,7 +86,7 @@ describe('facts', () => {
 
   test.each([
     ['2024-03-09', 'OpenStreetMap · checked 9 Mar 2024'],
-    [null, 'OpenStreetMap · added 2 Jan 2027, check date unknown'],
+    [null, 'OpenStreetMap · undated, added 2 Jan 2027'],
   ])('a value with the survey date %s cites "%s"', async (checkedAt, expectedText) => {
     const fact = {value: 'yes', sourceLabel: 'OpenStreetMap', checkedAt, recordedAt: '2027-01-02'};
     await openPlace({criteria: createPlaceFacts({induction_loop: fact})});

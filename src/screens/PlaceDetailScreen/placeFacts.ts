@@ -18,7 +18,7 @@ export function formatSource({sourceLabel, checkedAt, recordedAt}: PlaceFact): s
     return `${sourceLabel} · checked ${formatShortDate(checkedAt)}`;
   }
   if (sourceLabel && recordedAt) {
-    return `${sourceLabel} · added ${formatShortDate(recordedAt)}, check date unknown`;
+    return `${sourceLabel} · undated, added ${formatShortDate(recordedAt)}`;
   }
   return sourceLabel;
 }

@@ -113,7 +113,7 @@ export function ReviewForm({target, existingReview}: ReviewFormProps) {
         <View className="px-5 pt-6">
           <Field
             label="What did you experience? (optional)"
-            hint="Tick only what was there and worked. This is part of your review, so we never fill it in from your needs.">
+            hint="Tick only what was there and worked. Everyone who sees your review sees this, so we never fill it in from your needs.">
             <Controller
               control={control}
               name="criteriaExperienced"

@@ -9,7 +9,7 @@
     <div class="secondary">
       {% if fact.note %}<p class="multiline">{{ fact.note }}</p>{% endif %}
       {% if fact.source_label %}
-        <p>{{ fact.source_label }} · {{ "checked " ~ fact.checked_at|format_date if fact.checked_at else "added " ~ fact.recorded_at|format_date ~ ", check date unknown" }}</p>
+        <p>{{ fact.source_label }} · {{ "checked " ~ fact.checked_at|format_date if fact.checked_at else "undated, added " ~ fact.recorded_at|format_date }}</p>
       {% endif %}
       {% if experienced_count %}<p>{{ experienced_count|format_count("reviewer") }} experienced this</p>{% endif %}
     </div>
