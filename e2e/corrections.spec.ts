@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 
 import {type Account, createMember, createModerator} from './support/accounts';
-import {getButton, openModeration, pressInQueue} from './support/controls';
+import {getButton, openModeration, pressInList} from './support/controls';
 import {openApp} from './support/preview';
 import {expect, test} from './support/test';
 
@@ -41,7 +41,7 @@ test('an approved value reaches its author live and shows its source', async ({
   await sendAndOpenMySuggestions(page);
 
   await openQueue(secondPage, moderator);
-  await pressInQueue(secondPage, 'Approve: Taff Records, Quiet hours');
+  await pressInList(secondPage, 'Approve: Taff Records, Quiet hours');
 
   await expect(page.getByText('Approved', {exact: true})).toBeVisible();
   await getButton(page, 'Open place: Taff Records').click();
@@ -56,7 +56,7 @@ test('the author of a rejected closure report sees the reason', async ({page, se
   await sendAndOpenMySuggestions(page);
 
   await openQueue(secondPage, moderator);
-  await pressInQueue(secondPage, 'Reject: Bute Bakery, Reported closed');
+  await pressInList(secondPage, 'Reject: Bute Bakery, Reported closed');
   await secondPage.getByRole('textbox', {name: 'Reason'}).fill('Open today');
   await getButton(secondPage, 'Reject with this reason').click();
 
@@ -83,7 +83,7 @@ test('a place suggested from an empty search is listed where the moderator puts 
   await sendAndOpenMySuggestions(page);
 
   await openQueue(secondPage, moderator);
-  await pressInQueue(secondPage, 'Approve: Zanzibar Yarns, Missing place');
+  await pressInList(secondPage, 'Approve: Zanzibar Yarns, Missing place');
   await secondPage.getByRole('textbox', {name: 'Latitude, longitude'}).fill('51.4775, -3.1755');
   await getButton(secondPage, 'Approve').click();
 

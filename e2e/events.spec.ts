@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 import dayjs from 'dayjs';
 
 import {type Account, createMember, createModerator} from './support/accounts';
-import {getButton, openModeration, openTab, pressInQueue} from './support/controls';
+import {getButton, openModeration, openTab, pressInList} from './support/controls';
 import {chooseCity, chooseInSheet, enterSchedule, typeAddress} from './support/eventForm';
 import {getDeviceCalls} from './support/preview';
 import {expect, test} from './support/test';
@@ -83,7 +83,7 @@ test("acceptance check 9: an approved event appears in its city's list", async (
   await openMyEvents(page, member);
   await expect(page.getByText('Pending', {exact: true})).toBeVisible();
 
-  await pressInQueue(moderatorPage, 'Approve: Riverside stroll');
+  await pressInList(moderatorPage, 'Approve: Riverside stroll');
 
   await expect(page.getByText('Approved', {exact: true})).toBeVisible();
   await getButton(page, 'Back').click();
@@ -103,7 +103,7 @@ test('acceptance check 10: the proposer sees a rejection and its reason live', a
   await expect(page.getByText('Pending', {exact: true})).toBeVisible();
   await openModeration(moderatorPage, await createModerator());
 
-  await pressInQueue(moderatorPage, 'Reject: Second riverside stroll');
+  await pressInList(moderatorPage, 'Reject: Second riverside stroll');
   await moderatorPage.getByRole('textbox', {name: 'Reason'}).fill('Duplicate');
   await getButton(moderatorPage, 'Reject with this reason').click();
 

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 
 import {createModerator, createUniqueEmail} from './support/accounts';
-import {getButton, pressInQueue} from './support/controls';
+import {getButton, pressInList} from './support/controls';
 import {enterSchedule, typeAddress} from './support/eventForm';
 import {openApp, updateDevice} from './support/preview';
 import {signIn} from './support/signIn';
@@ -77,7 +77,7 @@ test('a new user gets from first launch to an approved event', async ({page, sec
     await openApp(secondPage);
     await signIn(secondPage, (await createModerator()).email);
     await getButton(secondPage, /^Moderation/).click();
-    await pressInQueue(secondPage, `Approve: ${EVENT_TITLE}`);
+    await pressInList(secondPage, `Approve: ${EVENT_TITLE}`);
     await expect(page.getByText('Approved', {exact: true})).toBeVisible();
   });
 });

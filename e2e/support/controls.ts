@@ -18,8 +18,8 @@ export async function openModeration(page: Page, moderator: Account): Promise<vo
   await getButton(page, /^Moderation/).click();
 }
 
-/** The queue renders only the rows near the screen, and the newest is the last. */
-export async function pressInQueue(page: Page, name: string | RegExp): Promise<void> {
+/** A list renders only the rows near the screen, so this scrolls down until `name` is among them. */
+export async function pressInList(page: Page, name: string | RegExp): Promise<void> {
   await page.mouse.move(200, 500);
   await expect(async () => {
     await page.mouse.wheel(0, 600);

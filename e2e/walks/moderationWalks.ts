@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 
-import {getButton, pressInQueue} from '../support/controls';
+import {getButton, pressInList} from '../support/controls';
 import {type Step, type Walk, pressControl} from './walk';
 
 const OPEN_MODERATION_STEPS: Step[] = [{control: 'Profile'}, {control: /^Moderation/}];
@@ -52,7 +52,7 @@ export const MODERATION_WALKS: Walk[] = [
       {screen: 'certified-sheet', control: /^Approve: The Linden Café/, shouldGoBack: true},
       {
         screen: 'position-sheet',
-        perform: page => pressInQueue(page, /^Approve: Lantern Books/),
+        perform: page => pressInList(page, /^Approve: Lantern Books/),
       },
     ],
   },

@@ -1,6 +1,7 @@
 import {expect} from '@playwright/test';
 
 import {createMember} from '../support/accounts';
+import {pressInList} from '../support/controls';
 import {createPlace} from '../support/places';
 import {createSampleApi} from '../support/sampleAccounts';
 import {createHiddenReview, createPendingReview} from './privateReviews';
@@ -41,7 +42,7 @@ export const PLACE_WALKS: Walk[] = [
     roles: ['visitor'],
     steps: [
       {control: 'Eat and drink'},
-      {control: /^Corner Deli, /},
+      {perform: page => pressInList(page, /^Corner Deli, /)},
       {
         screen: 'place-expanded',
         perform: page => pressControl(page, /unknown in Mobility$/),
