@@ -1,4 +1,4 @@
-import {mkdirSync, rmSync} from 'node:fs';
+import {existsSync, mkdirSync, rmSync} from 'node:fs';
 import {Client} from 'pg';
 
 import type {ProcessGroup} from './ProcessGroup';
@@ -28,12 +28,18 @@ export async function deleteStackData(settings: StackSettings): Promise<void> {
 }
 
 export async function createDatabase(settings: StackSettings): Promise<void> {
-  mkdirSync(settings.stateDirectory, {recursive: true});
   const existingRows = await executeSql(
     settings.adminDatabaseUrl,
     'SELECT 1 FROM pg_database WHERE datname = $1',
     [settings.databaseName],
   );
+  if (existingRows.length > 0 && !existsSync(settings.stateDirectory)) {
+    throw new Error(
+      `The database ${settings.databaseName} exists, but its photos in ${settings.stateDirectory} do not. ` +
+        'Copy that directory from the checkout that created it, or start again with `npm run dev -- --reset`.',
+    );
+  }
+  mkdirSync(settings.stateDirectory, {recursive: true});
   if (existingRows.length === 0) {
     await executeSql(
       settings.adminDatabaseUrl,
