@@ -17,7 +17,7 @@ const TONE_ICONS: Record<Tone, IconName> = {
   neutral: 'information-outline',
 };
 
-interface NoticeProps {
+export interface NoticeProps {
   message: string;
   tone?: Tone;
   icon?: IconName;

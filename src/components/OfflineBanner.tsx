@@ -2,7 +2,7 @@ import {useIsOnline} from '@/hooks/useIsOnline';
 import {formatFetchTime} from '@/offline/offlineText';
 import {OFFLINE_MESSAGE} from '@/offline/useRequireOnline';
 
-import {Notice} from './Notice';
+import {OfflineNotice} from './OfflineNotice';
 
 interface OfflineBannerProps {
   /** Epoch milliseconds of the data on screen, such as `query.dataUpdatedAt`; 0 for none. */
@@ -24,9 +24,7 @@ export function OfflineBanner({fetchedAt = 0, isStale, onRetry, className}: Offl
     fetchedAt > 0 && `Showing saved data from ${formatFetchTime(fetchedAt)}`,
   ];
   return (
-    <Notice
-      tone="warning"
-      icon="cloud-off-outline"
+    <OfflineNotice
       message={lines.filter(Boolean).join('\n')}
       action={isOnline && onRetry ? {label: 'Try again', onPress: () => onRetry()} : undefined}
       isAnnounced

@@ -12,7 +12,7 @@ const MAX_QUERY_LENGTH = 200;
 
 interface SearchFieldProps extends Omit<TextInputProps, 'onBlur' | 'onFocus'> {
   label: string;
-  /** One word, which replaces `placeholder` at large text sizes: a placeholder cannot wrap. */
+  /** Replaces `placeholder` at large text sizes: a placeholder cannot wrap. */
   shortPlaceholder?: string;
   value: string;
   onChangeText: (text: string) => void;

@@ -8,6 +8,7 @@ import {chosenCityAtom} from '@/atoms/locationAtoms';
 import {Button} from '@/components/Button';
 import {Illustration} from '@/components/Illustration';
 import {Notice} from '@/components/Notice';
+import {OfflineNotice} from '@/components/OfflineNotice';
 import {Text} from '@/components/Text';
 import {CityRow} from '@/components/cities/CityRow';
 import {CitySearch, OFFLINE_CITY_MESSAGE} from '@/components/cities/CitySearch';
@@ -87,7 +88,7 @@ export function CityPrompt({failure: initialFailure = null, onChosen}: CityPromp
             </Text>
           </View>
         ) : (
-          <Notice tone="warning" icon="cloud-off-outline" message={OFFLINE_CITY_MESSAGE} />
+          <OfflineNotice message={OFFLINE_CITY_MESSAGE} />
         )}
       </View>
     </CitySearch>

@@ -11,6 +11,7 @@ import {useDebouncedValue} from '@/hooks/useDebouncedValue';
 import {useIsOnline} from '@/hooks/useIsOnline';
 
 import {Notice} from '../Notice';
+import {OfflineNotice} from '../OfflineNotice';
 import {SearchField} from '../SearchField';
 import {Skeleton} from '../Skeleton';
 import {CityRow} from './CityRow';
@@ -42,14 +43,7 @@ export function CitySearch({onSelect, children}: CitySearchProps) {
 
   function renderMatches() {
     if (error && !isOnline) {
-      return (
-        <Notice
-          tone="warning"
-          icon="cloud-off-outline"
-          message={OFFLINE_CITY_MESSAGE}
-          isAnnounced
-        />
-      );
+      return <OfflineNotice message={OFFLINE_CITY_MESSAGE} isAnnounced />;
     }
     if (error) {
       return (

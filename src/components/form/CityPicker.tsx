@@ -4,7 +4,7 @@ import type {CitySummary} from '@/api/generated';
 import {useIsOnline} from '@/hooks/useIsOnline';
 import {BottomSheet} from '@/modals/BottomSheet';
 
-import {Notice} from '../Notice';
+import {OfflineNotice} from '../OfflineNotice';
 import {Text} from '../Text';
 import {CitySearch, OFFLINE_CITY_MESSAGE} from '../cities/CitySearch';
 import {Field} from './Field';
@@ -47,7 +47,7 @@ export function CityPicker({label, placeholder, value, error, onChange}: CityPic
               town.
             </Text>
           ) : (
-            <Notice tone="warning" icon="cloud-off-outline" message={OFFLINE_CITY_MESSAGE} />
+            <OfflineNotice message={OFFLINE_CITY_MESSAGE} />
           )}
         </CitySearch>
       </BottomSheet>

@@ -7,6 +7,7 @@ import {useLayout} from '@/hooks/useLayout';
 import {OFFLINE_MESSAGE} from '@/offline/useRequireOnline';
 
 import {Notice} from '../Notice';
+import {OfflineNotice} from '../OfflineNotice';
 
 const OFFLINE_ADVICE = 'Stay on this screen to finish when you are back online.';
 
@@ -24,7 +25,7 @@ export function SubmitError({error}: {error: unknown}) {
 
   if (!isOnline) {
     const message = isCramped ? OFFLINE_MESSAGE : `${OFFLINE_MESSAGE}. ${OFFLINE_ADVICE}`;
-    return <Notice tone="warning" icon="cloud-off-outline" message={message} isAnnounced />;
+    return <OfflineNotice message={message} isAnnounced />;
   }
   if (!error || getErrorStatus(error) === 401) {
     return null;

@@ -7,7 +7,7 @@ import {UpcomingEventsSection} from '@/components/events/UpcomingEventsSection';
 
 import {CategoryTiles} from './CategoryTiles';
 import {HomeHero} from './HomeHero';
-import {OfflineNotice} from './OfflineNotice';
+import {HomeOfflineNotice} from './HomeOfflineNotice';
 
 export function HomeScreen() {
   const {top, left, right} = useSafeAreaInsets();
@@ -19,7 +19,7 @@ export function HomeScreen() {
           className="-mt-5 rounded-t-2xl bg-background"
           style={{paddingLeft: left, paddingRight: right}}>
           <View className="w-full max-w-page gap-6 self-center px-5 pb-8 pt-4">
-            <OfflineNotice />
+            <HomeOfflineNotice />
             <CategoryTiles />
             <View className="-mx-5 gap-6">
               <UpcomingEventsSection />

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 
 import {Button} from '@/components/Button';
 import {Notice} from '@/components/Notice';
+import {OfflineNotice} from '@/components/OfflineNotice';
 import {SearchField} from '@/components/SearchField';
 import {Text} from '@/components/Text';
 import {Field} from '@/components/form/Field';
@@ -64,9 +65,7 @@ export function PlaceField({centre, onTypeAddress}: PlaceFieldProps) {
             <Notice message="Choose a city under “Search near” first." />
           )}
           {!isOnline && (
-            <Notice
-              tone="warning"
-              icon="cloud-off-outline"
+            <OfflineNotice
               message="You are offline. Finding a place needs a connection."
               isAnnounced
             />

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {ScrollView, View} from 'react-native';
 
 import {Notice} from '@/components/Notice';
+import {OfflineNotice} from '@/components/OfflineNotice';
 import {useIsOnline} from '@/hooks/useIsOnline';
 import {OFFLINE_MESSAGE} from '@/offline/useRequireOnline';
 
@@ -30,9 +31,7 @@ export function MapNotices({search}: {search: PlaceSearchState}) {
           />
         )}
         {query.isLoadingError && !isOnline && (
-          <Notice
-            tone="warning"
-            icon="cloud-off-outline"
+          <OfflineNotice
             message={OFFLINE_MESSAGE}
             action={{
               label: 'Recent searches',
