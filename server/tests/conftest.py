@@ -10,6 +10,7 @@ from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import event, text
 
+from tests.accounts.factories import create_auth_headers, create_user
 from tests.databases import create_database
 from waywell import create_app
 from waywell.config import Settings
@@ -81,6 +82,16 @@ def app(session_app):
 @pytest.fixture
 def client(app):
     return app.test_client()
+
+
+@pytest.fixture
+def user(app):
+    return create_user()
+
+
+@pytest.fixture
+def headers(user):
+    return create_auth_headers(user)
 
 
 @pytest.fixture

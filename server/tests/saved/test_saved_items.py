@@ -14,16 +14,6 @@ from waywell.saved import service
 from waywell.saved.models import SavedItem
 
 
-@pytest.fixture
-def user(app):
-    return create_user()
-
-
-@pytest.fixture
-def headers(user):
-    return create_auth_headers(user)
-
-
 def save_item(client, headers, target_id, target_type="place"):
     body = {"targetType": target_type, "targetId": str(target_id)}
     return client.post("/saved-items", json=body, headers=headers)
